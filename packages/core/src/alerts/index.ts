@@ -1,0 +1,2 @@
+export * from './severeAlerts';
+export * from './types';

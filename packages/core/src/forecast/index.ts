@@ -1,0 +1,5 @@
+export * from './cacheAge';
+export * from './hourRuns';
+export * from './selectors';
+export * from './skyCondition';
+export * from './types';

@@ -1,0 +1,30 @@
+import { type IsoInstant, MINUTE_MS } from '../time';
+
+export const NOWCAST_STEP_MS = 5 * MINUTE_MS;
+export const NOWCAST_STEP_COUNT = 24;
+
+export interface NowcastStep {
+  time: IsoInstant;
+  /** The precipitation rate at `time`; `null` when unknown. */
+  rateMmH: number | null;
+}
+
+export interface Nowcast {
+  source: 'radar' | 'model';
+  /** The time of the newest radar frame, or the forecast's `fetchedAt` when `source` is `model`. */
+  observedAt: IsoInstant;
+  isRaining: boolean;
+  rainStartsAt: IsoInstant | null;
+  steps: NowcastStep[];
+}
+
+export type RainIntensity = 'light' | 'moderate' | 'heavy';
+
+/** Precipitation that is falling now or is due within 30 minutes. */
+export interface ImminentRain {
+  /** 0 when it is already falling. */
+  minutesUntilStart: number;
+  /** `null` when it outlasts the nowcast. */
+  durationMinutes: number | null;
+  intensity: RainIntensity;
+}

@@ -1,0 +1,2 @@
+export * from './forecastFactory';
+export * from './placeFactory';

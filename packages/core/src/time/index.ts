@@ -1,0 +1,4 @@
+export * from './calendarDate';
+export * from './durations';
+export * from './instant';
+export * from './romeTime';
