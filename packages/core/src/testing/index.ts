@@ -1,2 +1,4 @@
+export * from './catalogProblems';
 export * from './forecastFactory';
+export * from './localeFactory';
 export * from './placeFactory';

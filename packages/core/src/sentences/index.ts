@@ -1,0 +1,3 @@
+export * from './renderSentence';
+export * from './types';
+export * from './variantIndex';
