@@ -1,4 +1,4 @@
-import { type IsoInstant, MINUTE_MS } from '../time';
+import { type EpochMs, type IsoInstant, MINUTE_MS } from '../time';
 
 export const NOWCAST_STEP_MS = 5 * MINUTE_MS;
 export const NOWCAST_STEP_COUNT = 24;
@@ -27,4 +27,19 @@ export interface ImminentRain {
   /** `null` when it outlasts the nowcast. */
   durationMinutes: number | null;
   intensity: RainIntensity;
+}
+
+export interface RainPeriod {
+  /** The time of the first wet step; at or before `now` when it is already raining. */
+  start: IsoInstant;
+  /** The time of the first dry step after the rain; `null` when the rain outlasts the known steps. */
+  end: IsoInstant | null;
+}
+
+/** The rates of one location without a timestamp per step, for callers that check many locations. */
+export interface RateSeries {
+  /** The time of `ratesMmH[0]`. */
+  startTime: EpochMs;
+  /** One rate every `NOWCAST_STEP_MS`; NaN when unknown. */
+  ratesMmH: ArrayLike<number>;
 }
