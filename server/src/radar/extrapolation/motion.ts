@@ -1,0 +1,52 @@
+import { advectGrid, createVectorField, traceUpstream } from './advection';
+import { addFlowConstraints, createFlowEquations, solveFlowEquations } from './flowEquations';
+import { downsampleGrid, mapGrid, resizeShape } from './grid';
+import type { Observation, VectorField } from './types';
+
+const MOTION_CELL_SIZE_KM = 8;
+const FINEST_CELL_SIZE_KM = 2;
+/** Coarse levels capture large displacements, and fine levels refine them. */
+const PYRAMID_CELL_SIZES_KM = [16, 8, 4, FINEST_CELL_SIZE_KM];
+const ITERATIONS_PER_LEVEL = 2;
+/** Each window's solution is the prior of the next, so dry areas take the motion of the nearest rain. */
+const WINDOWS = [
+  { sigmaKm: 200, priorWeight: 1e-5 },
+  { sigmaKm: 16, priorWeight: 0.01 },
+];
+/** Tracking log(1 + rate / scale) keeps intense cores from outweighing the rest of the rain. */
+const INTENSITY_SCALE_MM_H = 0.3;
+
+function refineMotion(motion: VectorField, images: Observation[]): VectorField {
+  const equations = createFlowEquations(motion.x);
+  for (let index = 1; index < images.length; index++) {
+    const earlier = images[index - 1]!;
+    const later = images[index]!;
+    const stepCount = earlier.ageSteps - later.ageSteps;
+    const advected = advectGrid(earlier.grid, traceUpstream(motion, stepCount));
+    addFlowConstraints(equations, motion, advected, later.grid, stepCount);
+  }
+  return WINDOWS.reduce(
+    (prior, { sigmaKm, priorWeight }) => solveFlowEquations(equations, sigmaKm, prior, priorWeight),
+    motion,
+  );
+}
+
+/** The velocity of the rain in pixels per step, by pyramidal Lucas-Kanade over consecutive `observations`. */
+export function estimateMotion(observations: Observation[]): VectorField {
+  const intensities = observations.map(({ ageSteps, grid }) => ({
+    ageSteps,
+    grid: mapGrid(downsampleGrid(grid, FINEST_CELL_SIZE_KM), (rate) =>
+      Math.log1p(rate / INTENSITY_SCALE_MM_H),
+    ),
+  }));
+  let motion = createVectorField(resizeShape(observations[0]!.grid, MOTION_CELL_SIZE_KM));
+  for (const cellSize of PYRAMID_CELL_SIZES_KM) {
+    const images = intensities.map(({ ageSteps, grid }) => ({
+      ageSteps,
+      grid: downsampleGrid(grid, cellSize),
+    }));
+    for (let iteration = 0; iteration < ITERATIONS_PER_LEVEL; iteration++)
+      motion = refineMotion(motion, images);
+  }
+  return motion;
+}
