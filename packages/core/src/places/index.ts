@@ -1,2 +1,4 @@
 export * from './coordinates';
+export * from './landmass';
+export * from './searchText';
 export * from './types';

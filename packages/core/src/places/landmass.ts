@@ -1,0 +1,23 @@
+/** An area within which every place can be reached by road. An island with a bridge belongs to its neighbour. */
+export type Landmass =
+  | 'mainland'
+  | 'sicily'
+  | 'sardinia'
+  | 'capraia'
+  | 'capri'
+  | 'elba'
+  | 'favignana'
+  | 'giglio'
+  | 'ischia'
+  | 'laMaddalena'
+  | 'lampedusa'
+  | 'lipari'
+  | 'monteIsola'
+  | 'pantelleria'
+  | 'ponza'
+  | 'procida'
+  | 'salina'
+  | 'sanPietro'
+  | 'tremiti'
+  | 'ustica'
+  | 'ventotene';
