@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+const httpUrl = z.url({ protocol: /^https?$/ });
+const positiveInteger = z.coerce.number().int().positive();
+const modelList = z
+  .string()
+  .transform((text) => text.split(',').map((model) => model.trim()))
+  .pipe(z.array(z.string().regex(/^\w+$/)));
+
+const configSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^mysql$/ }),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  CLIENT_REQUESTS_PER_MINUTE: positiveInteger.default(600),
+  CLIENT_FORECAST_WEIGHT_PER_DAY: positiveInteger.default(1000),
+
+  OPEN_METEO_URL: httpUrl.optional(),
+  OPEN_METEO_API_KEY: z.string().optional(),
+  FORECAST_MODELS: modelList.prefault(
+    'italia_meteo_arpae_icon_2i,ecmwf_ifs,dwd_icon_seamless,meteofrance_seamless,ukmo_global_deterministic_10km',
+  ),
+  SUMMARY_MODELS: modelList.prefault('ecmwf_ifs,dwd_icon_seamless'),
+  FORECAST_WEIGHT_PER_MINUTE: positiveInteger.default(600),
+  FORECAST_WEIGHT_PER_HOUR: positiveInteger.default(5000),
+  FORECAST_WEIGHT_PER_DAY: positiveInteger.default(10_000),
+  FORECAST_CONCURRENCY: positiveInteger.default(1),
+});
+
+export type Config = z.output<typeof configSchema>;
+export type Environment = Record<string, string | undefined>;
+
+/** Validates `environment`. An empty variable counts as unset. */
+export function parseConfig(environment: Environment): Config {
+  const setVariables = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = configSchema.safeParse(Object.fromEntries(setVariables));
+  if (!result.success) throw new Error(`Invalid environment variables:\n${z.prettifyError(result.error)}`);
+  return result.data;
+}

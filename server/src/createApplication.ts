@@ -1,0 +1,38 @@
+import type { Express } from 'express';
+import type { Feature, ServerContext } from './feature';
+import { createForecastFeature } from './forecast/forecastFeature';
+import { createHealthRouter } from './health/healthRoutes';
+import { createApp } from './http/createApp';
+import { createJobRunner, type JobRunner } from './jobs/jobRunner';
+import { createSummariesFeature } from './summaries/summariesFeature';
+
+export interface Application {
+  app: Express;
+  jobRunner: JobRunner;
+  /** Waits for running jobs and releases the features' resources. The database stays open. */
+  close: () => Promise<void>;
+}
+
+function createFeatures(context: ServerContext): Feature[] {
+  const forecast = createForecastFeature(context);
+  const summaries = createSummariesFeature(context, forecast.modelSource);
+  return [forecast, summaries];
+}
+
+export function createApplication(context: ServerContext): Application {
+  const features = createFeatures(context);
+  const jobRunner = createJobRunner(
+    features.flatMap((feature) => feature.jobs ?? []),
+    context,
+  );
+  const routers = features.flatMap((feature) => feature.router ?? []);
+
+  return {
+    app: createApp([...routers, createHealthRouter(context, features, jobRunner)], context),
+    jobRunner,
+    async close() {
+      await jobRunner.stopJobs();
+      for (const feature of features) await feature.close?.();
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import { createDocument } from 'zod-openapi';
+import { forecastPaths } from './forecast/forecastRoutes';
+import { healthPaths } from './health/healthRoutes';
+import { summaryPaths } from './summaries/summaryRoutes';
+
+export function createOpenApiDocument(): object {
+  return createDocument({
+    openapi: '3.1.0',
+    info: { title: 'Copriti API', version: '1.0.0' },
+    paths: {
+      ...forecastPaths,
+      ...summaryPaths,
+      ...healthPaths,
+    },
+  });
+}

@@ -1,0 +1,3 @@
+import type { ForecastTables } from '../forecast/tables';
+
+export type Database = ForecastTables;

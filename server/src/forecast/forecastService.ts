@@ -1,0 +1,75 @@
+import { type Forecast, FORECAST_DAY_COUNT, getHoursBetween } from '@copriti/core/forecast';
+import { addDays, type CalendarDate, getRomeDate, getRomeInstant, HOUR_MS } from '@copriti/core/time';
+import type { ServerContext } from '../feature';
+import { HttpError } from '../http/HttpError';
+import { blendForecast } from './blend/blendForecast';
+import type { Cell } from './cache/cell';
+import { createCellCache } from './cache/cellCache';
+import { forecastSchema } from './forecastSchema';
+import { listForecastVariables } from './modelHours';
+import type { ModelSource } from './quota/modelSource';
+import type { Requester } from './quota/requester';
+
+const PAST_HOUR_COUNT = 48;
+
+export interface ForecastService {
+  /** Returns the same object until the data or the date changes. Throws an `HttpError` when there is no data. */
+  getForecast: (lat: number, lon: number, elevationM: number, requester: Requester) => Promise<Forecast>;
+}
+
+function selectWeek(forecast: Forecast, today: CalendarDate): Forecast {
+  const endDate = addDays(today, FORECAST_DAY_COUNT);
+  const start = getRomeInstant(today, '00:00') - PAST_HOUR_COUNT * HOUR_MS;
+  return {
+    fetchedAt: forecast.fetchedAt,
+    hours: getHoursBetween(forecast.hours, start, getRomeInstant(endDate, '00:00')),
+    days: forecast.days.filter((day) => day.date >= today && day.date < endDate),
+  };
+}
+
+export function createForecastService(context: ServerContext, modelSource: ModelSource): ForecastService {
+  const { config, clock } = context;
+
+  async function fetchForecasts(cells: Cell[], requester: Requester): Promise<Map<string, Forecast>> {
+    const forecasts = new Map<string, Forecast>();
+    for (const cell of cells) {
+      const request = {
+        points: [cell],
+        models: config.FORECAST_MODELS,
+        variables: listForecastVariables(cell.elevationM),
+      };
+      const [modelHours = []] = await modelSource.fetchModelHours(request, requester);
+      const forecast = blendForecast(modelHours, cell, clock.getTime());
+      if (forecast.days.length === 0) throw new Error('Open-Meteo returned no complete day');
+      forecasts.set(cell.cacheKey, forecast);
+    }
+    return forecasts;
+  }
+
+  const cache = createCellCache(context, modelSource, {
+    keyPrefix: 'forecast',
+    schema: forecastSchema,
+    maxMemoryEntryCount: 1000,
+    maxAgeMs: HOUR_MS,
+    extendedMaxAgeMs: 6 * HOUR_MS,
+    fetchValues: fetchForecasts,
+  });
+  const selectedWeeks = new WeakMap<Forecast, Forecast>();
+
+  function getSelectedWeek(forecast: Forecast, today: CalendarDate): Forecast {
+    const previousWeek = selectedWeeks.get(forecast);
+    const week = previousWeek?.days[0]?.date === today ? previousWeek : selectWeek(forecast, today);
+    selectedWeeks.set(forecast, week);
+    return week;
+  }
+
+  return {
+    async getForecast(lat, lon, elevationM, requester) {
+      const [forecast] = await cache.getValues([{ lat, lon, elevationM }], requester);
+      const week = forecast && getSelectedWeek(forecast, getRomeDate(clock.getTime()));
+      if (!week?.days.length)
+        throw new HttpError(503, 'The forecast source is unavailable and the cache has expired');
+      return week;
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import type { ForecastSummary } from '@copriti/core/forecast';
+import type { Coordinates } from '@copriti/core/places';
+import { type EpochMs, floorInstant, getRomeDate, HOUR_MS, toIsoInstant } from '@copriti/core/time';
+import { blendSkyHours } from '../forecast/blend/blendHours';
+import { getDaytimeCloudPct, splitIntoDays, summarizeDay } from '../forecast/blend/summarizeDay';
+import type { ModelHour } from '../forecast/modelHours';
+
+const SUMMARY_HOUR_COUNT = 24;
+
+export function blendSummary(
+  modelHours: readonly ModelHour[],
+  coordinates: Coordinates,
+  fetchedAt: EpochMs,
+): ForecastSummary {
+  const skyHours = blendSkyHours(modelHours, coordinates);
+  const firstHourTime = toIsoInstant(floorInstant(fetchedAt, HOUR_MS));
+  return {
+    fetchedAt: toIsoInstant(fetchedAt),
+    hours: skyHours
+      .filter((hour) => hour.time >= firstHourTime)
+      .slice(0, SUMMARY_HOUR_COUNT)
+      .map(({ time, tempC, weatherCode, isDay }) => ({ time, tempC, weatherCode, isDay })),
+    days: splitIntoDays(skyHours, getRomeDate(fetchedAt)).map((day) => ({
+      ...summarizeDay(day),
+      daytimeCloudPct: getDaytimeCloudPct(day.hours),
+      daytimeMinC: Math.min(...day.hours.filter((hour) => hour.isDay).map((hour) => hour.tempC)),
+    })),
+  };
+}
