@@ -1,0 +1,4 @@
+// A worker thread does not inherit the TypeScript loader of the main thread.
+import { register } from 'tsx/esm/api';
+
+register();

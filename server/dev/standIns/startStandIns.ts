@@ -1,0 +1,60 @@
+import express from 'express';
+import type { Environment } from '../../src/config';
+import { listenOnLoopback } from '../listenOnLoopback';
+import { type Fault, injectFault } from './injectFault';
+import { createOpenMeteoStandIn } from './openMeteo/openMeteoStandIn';
+import type { StandIn, StandInContext } from './standIn';
+
+type StandInFactories = Record<string, (context: StandInContext) => StandIn>;
+
+const WEATHER_SOURCES: StandInFactories = {
+  openMeteo: createOpenMeteoStandIn,
+};
+
+/** These stay in place when the real weather sources are used. */
+const DELIVERY_SERVICES: StandInFactories = {};
+
+export interface StandIns {
+  /** Each stand-in is mounted at `<url>/<name>`. */
+  url: string;
+  environment: Environment;
+  setFault: (name: string, fault: Fault) => void;
+  listRequestUrls: (name: string) => string[];
+  close: () => void;
+}
+
+export async function startStandIns(
+  context: StandInContext,
+  { usesLiveWeather = false } = {},
+): Promise<StandIns> {
+  const app = express();
+  const { url, close } = await listenOnLoopback(app);
+  const environment: Environment = {};
+  const faults = { ...context.scenario.faults };
+  const requestUrls: string[] = [];
+
+  app.use((request, _response, next) => {
+    requestUrls.push(url + request.originalUrl);
+    next();
+  });
+  const factories = usesLiveWeather ? DELIVERY_SERVICES : { ...WEATHER_SOURCES, ...DELIVERY_SERVICES };
+  for (const [name, createStandIn] of Object.entries(factories)) {
+    const standIn = createStandIn(context);
+    app.use(
+      `/${name}`,
+      injectFault(() => faults[name]),
+      standIn.router,
+    );
+    Object.assign(environment, standIn.getEnvironment(`${url}/${name}`));
+  }
+
+  return {
+    url,
+    environment,
+    setFault(name, fault) {
+      faults[name] = fault;
+    },
+    listRequestUrls: (name) => requestUrls.filter((requestUrl) => requestUrl.startsWith(`${url}/${name}`)),
+    close,
+  };
+}
