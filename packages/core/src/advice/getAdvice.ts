@@ -7,7 +7,7 @@ import { type DayPeriod, getDayPeriod } from './situations/dayPeriod';
 import { selectSituation } from './situations/selectSituation';
 import type { Situation } from './situations/types';
 import type { Advice, AdviceInput, Expression } from './types';
-import { findRainPeriod } from './umbrella';
+import { findUmbrellaPeriod } from './umbrella';
 import { getAdviceDate, getAdviceHours } from './wakingHours';
 
 function getExpression(situation: Situation, dayPeriod: DayPeriod): Expression {
@@ -25,7 +25,7 @@ export function getAdvice(input: AdviceInput): Advice | null {
   const dayOffset = countDaysBetween(getRomeDate(now), date);
   const dayPeriod = getDayPeriod(forecast.hours, now);
   const clothing = getClothing(hours);
-  const rainPeriod = findRainPeriod(hours);
+  const rainPeriod = findUmbrellaPeriod(hours);
   const situation = selectSituation({ ...input, ...clothing, hours, dayPeriod });
 
   return {

@@ -1,6 +1,8 @@
 export { type ClothingLevel, getClothingLevel } from './clothing';
+export * from './daySentences';
 export { type DryWindow, isDryHour } from './dryWindow';
 export * from './getAdvice';
+export * from './hourPhrases';
 export * from './reliability';
 export * from './renderAdvice';
 export * from './types';

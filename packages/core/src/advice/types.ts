@@ -6,7 +6,7 @@ import type { CalendarDate, EpochMs } from '../time';
 import type { AdviceSentenceKey } from './catalogs/today';
 import type { Clothing } from './clothing';
 import type { DryWindow } from './dryWindow';
-import type { RainPeriod } from './umbrella';
+import type { UmbrellaPeriod } from './umbrella';
 
 export type Expression = 'happy' | 'worried' | 'asleep';
 
@@ -26,7 +26,7 @@ export interface Advice extends Clothing, Sentence<AdviceSentenceKey> {
   isForTomorrow: boolean;
   umbrella: boolean;
   /** `null` without umbrella hours, even when `imminentRain` sets `umbrella`. */
-  rainPeriod: RainPeriod | null;
+  rainPeriod: UmbrellaPeriod | null;
   dryWindow: DryWindow | null;
   expression: Expression;
 }

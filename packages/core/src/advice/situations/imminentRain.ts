@@ -1,18 +1,16 @@
 import { findHour, type Hour } from '../../forecast';
-import type { ImminentRain } from '../../nowcast';
-import { MINUTE_MS } from '../../time';
+import { type ImminentRain, NOWCAST_STEP_COUNT, NOWCAST_STEP_MS } from '../../nowcast';
+import { MINUTE_MS, toEpochMs } from '../../time';
 import { isSnowHour, isStormHour } from '../hourConditions';
+import { findUmbrellaPeriod } from '../umbrella';
+import { findRainSituation } from './rain';
 import type { Situation, SituationContext } from './types';
 
 const SNOW_MAX_TEMP_C = 1;
 const ENDING_SOON_MAX_MINUTES = 30;
-const MINUTE_COUNT_STEP = 5;
+const NOWCAST_RANGE_MS = NOWCAST_STEP_COUNT * NOWCAST_STEP_MS;
 
 type PrecipitationKind = 'storm' | 'snow' | 'heavyRain' | 'rain';
-
-function roundMinuteCount(minuteCount: number): number {
-  return Math.max(1, Math.round(minuteCount / MINUTE_COUNT_STEP)) * MINUTE_COUNT_STEP;
-}
 
 /** The radar does not report the kind, so it comes from the forecast for `hour`. */
 function getPrecipitationKind({ intensity }: ImminentRain, hour: Hour | undefined): PrecipitationKind {
@@ -21,24 +19,32 @@ function getPrecipitationKind({ intensity }: ImminentRain, hour: Hour | undefine
   return intensity === 'heavy' ? 'heavyRain' : 'rain';
 }
 
-export function findImminentRainSituation({
-  imminentRain,
-  forecast,
-  now,
-}: SituationContext): Situation | null {
+function isRainForecastBeyondNowcast({ hours, now }: SituationContext): boolean {
+  const period = findUmbrellaPeriod(hours);
+  return period !== null && toEpochMs(period.start) <= now && toEpochMs(period.end) >= now + NOWCAST_RANGE_MS;
+}
+
+function findCurrentRainSituation(
+  context: SituationContext,
+  durationMinutes: number | null,
+): Situation | null {
+  // When the radar and the forecast agree on lasting rain, only the forecast has its end.
+  if (durationMinutes === null && isRainForecastBeyondNowcast(context)) return findRainSituation(context);
+  if (durationMinutes === null || durationMinutes > ENDING_SOON_MAX_MINUTES)
+    return { sentenceKey: 'rainNow' };
+  return { sentenceKey: 'rainEndingSoon', parameters: { minuteCount: durationMinutes } };
+}
+
+export function findImminentRainSituation(context: SituationContext): Situation | null {
+  const { imminentRain, forecast, now } = context;
   if (!imminentRain) return null;
   const { minutesUntilStart, durationMinutes } = imminentRain;
-  const kind = getPrecipitationKind(
-    imminentRain,
-    findHour(forecast.hours, now + minutesUntilStart * MINUTE_MS),
-  );
+  const startHour = findHour(forecast.hours, now + minutesUntilStart * MINUTE_MS);
+  const kind = getPrecipitationKind(imminentRain, startHour);
 
   if (minutesUntilStart > 0) {
-    const parameters = { minuteCount: roundMinuteCount(minutesUntilStart) };
-    return { sentenceKey: `${kind}Soon`, parameters, isWarning: true };
+    return { sentenceKey: `${kind}Soon`, parameters: { minuteCount: minutesUntilStart }, isWarning: true };
   }
-  if (kind === 'rain' && durationMinutes !== null && durationMinutes <= ENDING_SOON_MAX_MINUTES) {
-    return { sentenceKey: 'rainEndingSoon', parameters: { minuteCount: roundMinuteCount(durationMinutes) } };
-  }
-  return { sentenceKey: `${kind}Now`, isWarning: kind === 'storm' || kind === 'heavyRain' };
+  if (kind === 'rain') return findCurrentRainSituation(context, durationMinutes);
+  return { sentenceKey: `${kind}Now`, isWarning: kind !== 'snow' };
 }

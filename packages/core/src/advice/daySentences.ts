@@ -1,0 +1,84 @@
+import {
+  type Day,
+  type Forecast,
+  getHoursOfDate,
+  getSkyCondition,
+  getUpcomingDays,
+  type Hour,
+  type SkyCondition,
+} from '../forecast';
+import type { Locale } from '../locale';
+import { getVariantIndex, renderSentence } from '../sentences';
+import { type EpochMs, getRomeHour } from '../time';
+import { type DaySentenceKey, WEEK_CATALOG } from './catalogs/week';
+import { type ClothingLevel, getClothingLevel } from './clothing';
+import { isFrostHour, isGaleHour, isHeatHour } from './hourConditions';
+import { getReliability } from './reliability';
+import { isUmbrellaHour, UMBRELLA_MIN_PRECIP_PROB } from './umbrella';
+import { AFTERNOON_START_HOUR, EVENING_START_HOUR, isWakingHour } from './wakingHours';
+
+const ALL_DAY_MIN_HOUR_COUNT = 11;
+
+const LOW_RELIABILITY_KEYS: Record<SkyCondition, DaySentenceKey> = {
+  clear: 'uncertainSun',
+  partlyCloudy: 'uncertainClouds',
+  overcast: 'uncertainClouds',
+  fog: 'uncertainClouds',
+  drizzle: 'uncertainRain',
+  rain: 'uncertainRain',
+  heavyRain: 'uncertainRain',
+  snow: 'uncertainSnow',
+  storm: 'uncertainStorm',
+};
+
+const SUNNY_KEYS_BY_LEVEL: Record<ClothingLevel, DaySentenceKey> = {
+  1: 'sunnyHot',
+  2: 'sunny',
+  3: 'sunny',
+  4: 'sunnyCold',
+  5: 'sunnyCold',
+};
+
+function findRainTimingKey(dateHours: readonly Hour[]): DaySentenceKey | null {
+  const rainHoursOfDay = dateHours.filter(isUmbrellaHour).map((hour) => getRomeHour(hour.time));
+  if (rainHoursOfDay.length === 0) return null;
+
+  const wakingRainHours = rainHoursOfDay.filter(isWakingHour);
+  if (wakingRainHours.length === 0) return 'rainNight';
+  if (wakingRainHours.length >= ALL_DAY_MIN_HOUR_COUNT) return 'rainAllDay';
+  if (Math.max(...wakingRainHours) <= AFTERNOON_START_HOUR) return 'rainMorning';
+  const firstRainHour = Math.min(...wakingRainHours);
+  if (firstRainHour >= EVENING_START_HOUR) return 'rainEvening';
+  return firstRainHour >= AFTERNOON_START_HOUR ? 'rainAfternoon' : 'rain';
+}
+
+function getReliableDayKey(day: Day, dateHours: readonly Hour[]): DaySentenceKey {
+  const condition = getSkyCondition(day.weatherCodeDom);
+  if (condition === 'storm' || condition === 'snow' || condition === 'heavyRain') return condition;
+  const rainTimingKey = findRainTimingKey(dateHours);
+  if (rainTimingKey) return rainTimingKey;
+  if (condition === 'rain' || condition === 'drizzle' || day.precipProbMax >= UMBRELLA_MIN_PRECIP_PROB)
+    return 'rainPossible';
+  if (dateHours.some(isGaleHour)) return 'gale';
+  if (dateHours.some(isHeatHour)) return 'heat';
+  if (condition !== 'clear') return condition;
+  return dateHours.some(isFrostHour) ? 'sunnyFrost' : SUNNY_KEYS_BY_LEVEL[getClothingLevel(day.maxC)];
+}
+
+function getUnreliableDayKey(day: Day): DaySentenceKey {
+  const key = LOW_RELIABILITY_KEYS[getSkyCondition(day.weatherCodeDom)];
+  const isDryKey = key === 'uncertainSun' || key === 'uncertainClouds';
+  return isDryKey && day.precipProbMax >= UMBRELLA_MIN_PRECIP_PROB ? 'uncertainRain' : key;
+}
+
+/** One sentence for each day of `getUpcomingDays(forecast, now)`. */
+export function getDaySentences(forecast: Forecast, placeId: string, now: EpochMs, locale: Locale): string[] {
+  return getUpcomingDays(forecast, now).map((day) => {
+    const sentenceKey =
+      getReliability(day, now) === 'low'
+        ? getUnreliableDayKey(day)
+        : getReliableDayKey(day, getHoursOfDate(forecast.hours, day.date));
+    const variantIndex = getVariantIndex(day.date, placeId);
+    return renderSentence(WEEK_CATALOG, { sentenceKey, parameters: {}, variantIndex }, locale);
+  });
+}
