@@ -26,12 +26,13 @@ function getOngoingRainKey(
 }
 
 function getLaterRainKey(
-  { dayPeriod, now }: SituationContext,
+  { hours, dayPeriod, now }: SituationContext,
   run: HourRun,
   isOnlyRun: boolean,
 ): AdviceSentenceKey {
   if (run.hours.some(isHeavyRainHour)) return 'heavyRainLater';
-  if (isOnlyRun && run.hours.length === 1) return 'rainBrief';
+  // Rain in the last waking hour can continue into the night.
+  if (isOnlyRun && run.hours.length === 1 && run.hours[0] !== hours.at(-1)) return 'rainBrief';
   if (toEpochMs(run.start) - now < OUTING_MIN_LEAD_MS || dayPeriod === 'evening') return 'rainLater';
 
   const startHour = getRomeHour(run.start);

@@ -1,5 +1,4 @@
-import { findHourRuns, type Hour, type HourRun } from '../../forecast';
-import { toEpochMs } from '../../time';
+import { findHour, findHourRuns, type Hour } from '../../forecast';
 import type { AdviceSentenceKey } from '../catalogs/today';
 import type { Situation, SituationContext } from './types';
 
@@ -13,23 +12,21 @@ interface RunKeys {
   ending?: AdviceSentenceKey;
 }
 
-function getRunKey(
-  { hours, dayPeriod, now }: SituationContext,
-  run: HourRun,
-  keys: RunKeys,
-): AdviceSentenceKey {
-  if (dayPeriod === 'night') return keys.night;
-  if (toEpochMs(run.start) > now) return keys.later;
-  return keys.ending && run.hours.length < hours.length ? keys.ending : keys.ongoing;
-}
-
 /** Describes the first run of hours that satisfy `predicate`, with its `start` and `end` as parameters. */
 export function findRunSituation(
-  context: SituationContext,
+  { hours, dayPeriod, forecast, now }: SituationContext,
   predicate: (hour: Hour) => boolean,
   keys: RunKeys,
 ): Situation | null {
-  const [run] = findHourRuns(context.hours, predicate);
+  const [run] = findHourRuns(hours, predicate);
   if (!run) return null;
-  return { sentenceKey: getRunKey(context, run, keys), parameters: { start: run.start, end: run.end } };
+  const parameters = { start: run.start, end: run.end };
+  if (dayPeriod === 'night') return { sentenceKey: keys.night, parameters };
+
+  // Before 07:00 the current hour precedes `hours`.
+  const currentHour = findHour(forecast.hours, now);
+  const hasStarted = run.hours[0] === hours[0] && currentHour !== undefined && predicate(currentHour);
+  if (!hasStarted) return { sentenceKey: keys.later, parameters };
+  const isEnding = run.hours.length < hours.length;
+  return { sentenceKey: keys.ending && isEnding ? keys.ending : keys.ongoing, parameters };
 }
