@@ -1,4 +1,5 @@
-import { createGrid, getCellCentre, type Grid, type GridShape, sampleGrid } from './grid';
+import { createGrid, type Grid, type GridShape } from './grid';
+import { createRowReader, sampleGrid } from './interpolation';
 import type { VectorField } from './types';
 
 export function createVectorField(shape: GridShape): VectorField {
@@ -18,29 +19,30 @@ export function traceUpstream(
       const index = row * shape.width + column;
       const offsetX = offsets.x.values[index]!;
       const offsetY = offsets.y.values[index]!;
-      const x = getCellCentre(shape, column) + offsetX;
-      const y = getCellCentre(shape, row) + offsetY;
-      result.x.values[index] = offsetX - stepCount * sampleGrid(motion.x, x, y);
-      result.y.values[index] = offsetY - stepCount * sampleGrid(motion.y, x, y);
+      const sourceColumn = column + offsetX / shape.cellSize;
+      const sourceRow = row + offsetY / shape.cellSize;
+      result.x.values[index] = offsetX - stepCount * sampleGrid(motion.x, sourceColumn, sourceRow);
+      result.y.values[index] = offsetY - stepCount * sampleGrid(motion.y, sourceColumn, sourceRow);
     }
   }
   return result;
 }
 
-/** Semi-Lagrangian advection: each cell takes the value at its upstream offset, or NaN if that is outside `grid`. */
+/** Semi-Lagrangian advection: each cell takes the value at its upstream offset, clamped to `grid`. */
 export function advectGrid(grid: Grid, offsets: VectorField): Grid {
-  const { width, height, cellSize } = grid;
-  const result = createGrid(grid);
+  const { width, height, cellSize, values } = grid;
+  const result = new Float32Array(values.length);
+  const readOffsetsX = createRowReader(offsets.x, grid);
+  const readOffsetsY = createRowReader(offsets.y, grid);
+  const cellsPerPixel = 1 / cellSize;
   for (let row = 0; row < height; row++) {
-    const y = getCellCentre(grid, row);
+    const offsetsX = readOffsetsX(row);
+    const offsetsY = readOffsetsY(row);
     for (let column = 0; column < width; column++) {
-      const x = getCellCentre(grid, column);
-      const sourceX = x + sampleGrid(offsets.x, x, y);
-      const sourceY = y + sampleGrid(offsets.y, x, y);
-      const isInside =
-        sourceX >= 0 && sourceY >= 0 && sourceX <= width * cellSize && sourceY <= height * cellSize;
-      result.values[row * width + column] = isInside ? sampleGrid(grid, sourceX, sourceY) : NaN;
+      const sourceColumn = column + offsetsX[column]! * cellsPerPixel;
+      const sourceRow = row + offsetsY[column]! * cellsPerPixel;
+      result[row * width + column] = sampleGrid(grid, sourceColumn, sourceRow);
     }
   }
-  return result;
+  return createGrid(grid, result);
 }

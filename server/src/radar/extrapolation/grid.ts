@@ -16,6 +16,7 @@ export function createGrid(
   return { width, height, cellSize, values };
 }
 
+/** The callback makes this several times slower than a loop, so per-step code on large grids uses loops. */
 export function mapGrid(grid: Grid, getValue: (value: number, index: number) => number): Grid {
   const result = createGrid(grid);
   for (let index = 0; index < grid.values.length; index++) {
@@ -33,28 +34,6 @@ export function resizeShape(shape: GridShape, cellSize: number): GridShape {
 /** The pixel coordinate of the centre of the column or row `index`. */
 export function getCellCentre(shape: GridShape, index: number): number {
   return (index + 0.5) * shape.cellSize;
-}
-
-/** Bilinear interpolation at the pixel coordinates (`x`, `y`), clamped to the grid. */
-export function sampleGrid({ width, height, cellSize, values }: Grid, x: number, y: number): number {
-  const column = Math.min(Math.max(x / cellSize - 0.5, 0), width - 1);
-  const row = Math.min(Math.max(y / cellSize - 0.5, 0), height - 1);
-  const left = column | 0;
-  const top = row | 0;
-  const rightOffset = left < width - 1 ? 1 : 0;
-  const topIndex = top * width + left;
-  const bottomIndex = top < height - 1 ? topIndex + width : topIndex;
-  const topValue = interpolateLinearly(values[topIndex]!, values[topIndex + rightOffset]!, column - left);
-  const bottomValue = interpolateLinearly(
-    values[bottomIndex]!,
-    values[bottomIndex + rightOffset]!,
-    column - left,
-  );
-  return interpolateLinearly(topValue, bottomValue, row - top);
-}
-
-function interpolateLinearly(start: number, end: number, fraction: number): number {
-  return start + (end - start) * fraction;
 }
 
 /** Averages the known values of each cell of `cellSize` pixels; NaN where none is known. */

@@ -1,17 +1,17 @@
 import { advectGrid, createVectorField, traceUpstream } from './advection';
 import { addFlowConstraints, createFlowEquations, solveFlowEquations } from './flowEquations';
-import { downsampleGrid, mapGrid, resizeShape } from './grid';
+import { downsampleGrid, type Grid, mapGrid, resizeShape } from './grid';
 import type { Observation, VectorField } from './types';
 
 const MOTION_CELL_SIZE_KM = 8;
-const FINEST_CELL_SIZE_KM = 2;
 /** Coarse levels capture large displacements, and fine levels refine them. */
-const PYRAMID_CELL_SIZES_KM = [16, 8, 4, FINEST_CELL_SIZE_KM];
+const PYRAMID_CELL_SIZES_KM = [16, 8, 4, 2];
 const ITERATIONS_PER_LEVEL = 2;
 /** Each window's solution is the prior of the next, so dry areas take the motion of the nearest rain. */
 const WINDOWS = [
   { sigmaKm: 200, priorWeight: 1e-5 },
-  { sigmaKm: 16, priorWeight: 0.01 },
+  { sigmaKm: 40, priorWeight: 0.003 },
+  { sigmaKm: 16, priorWeight: 0.1 },
 ];
 /** Tracking log(1 + rate / scale) keeps intense cores from outweighing the rest of the rain. */
 const INTENSITY_SCALE_MM_H = 0.3;
@@ -35,9 +35,7 @@ function refineMotion(motion: VectorField, images: Observation[]): VectorField {
 export function estimateMotion(observations: Observation[]): VectorField {
   const intensities = observations.map(({ ageSteps, grid }) => ({
     ageSteps,
-    grid: mapGrid(downsampleGrid(grid, FINEST_CELL_SIZE_KM), (rate) =>
-      Math.log1p(rate / INTENSITY_SCALE_MM_H),
-    ),
+    grid: mapGrid(grid, (rate) => Math.log1p(rate / INTENSITY_SCALE_MM_H)),
   }));
   let motion = createVectorField(resizeShape(observations[0]!.grid, MOTION_CELL_SIZE_KM));
   for (const cellSize of PYRAMID_CELL_SIZES_KM) {
@@ -49,4 +47,15 @@ export function estimateMotion(observations: Observation[]): VectorField {
       motion = refineMotion(motion, images);
   }
   return motion;
+}
+
+/** The mean speed of `motion` in pixels per step, weighted by `weights`; 0 when all weights are 0. */
+export function getMeanSpeed(motion: VectorField, weights: Grid): number {
+  let speedSum = 0;
+  let weightSum = 0;
+  downsampleGrid(weights, MOTION_CELL_SIZE_KM).values.forEach((weight, index) => {
+    speedSum += weight * Math.hypot(motion.x.values[index]!, motion.y.values[index]!);
+    weightSum += weight;
+  });
+  return weightSum > 0 ? speedSum / weightSum : 0;
 }

@@ -30,7 +30,9 @@ function filterAndTranspose(
   const size = 2 * radius + 1;
   const paddedRow = new Float32Array(width + size + 1);
   for (let row = 0; row < height; row++) {
-    paddedRow.set(source.subarray(row * width, (row + 1) * width), radius + 1);
+    const rowValues = source.subarray(row * width, (row + 1) * width);
+    paddedRow.fill(rowValues[0]!, 0, radius + 1).fill(rowValues[width - 1]!, radius + 1 + width);
+    paddedRow.set(rowValues, radius + 1);
     let innerSum = 0;
     for (let index = 1; index <= size; index++) innerSum += paddedRow[index]!;
     for (let column = 0; column < width; column++) {
@@ -42,21 +44,16 @@ function filterAndTranspose(
 }
 
 /**
- * Smooths `grid` in place with a box of `variance` square pixels, in a time independent of `variance`.
- * Values beyond the border count as 0, and `grid` must not contain NaN. `buffer` is overwritten.
+ * Approximates a Gaussian filter of `sigma` pixels by repeated box filters, in a time independent of `sigma`.
+ * Border values extend outwards. `grid` must not contain NaN.
  */
-export function applyBoxFilter(grid: Grid, variance: number, buffer: Float32Array): void {
-  const kernel = createBoxKernel(variance / grid.cellSize ** 2);
-  filterAndTranspose(grid.values, buffer, grid.width, kernel);
-  filterAndTranspose(buffer, grid.values, grid.height, kernel);
-}
-
-/** Approximates a Gaussian filter of `sigma` pixels by repeating `applyBoxFilter` on a copy of `grid`. */
-export function smoothGrid(grid: Grid, sigma: number): Grid {
+export function smoothGrid(grid: Grid, sigma: number, passCount = GAUSSIAN_PASS_COUNT): Grid {
+  const kernel = createBoxKernel((sigma / grid.cellSize) ** 2 / passCount);
   const result = createGrid(grid, grid.values.slice());
-  const buffer = new Float32Array(grid.values.length);
-  for (let pass = 0; pass < GAUSSIAN_PASS_COUNT; pass++) {
-    applyBoxFilter(result, sigma ** 2 / GAUSSIAN_PASS_COUNT, buffer);
+  const transposed = new Float32Array(grid.values.length);
+  for (let pass = 0; pass < passCount; pass++) {
+    filterAndTranspose(result.values, transposed, grid.width, kernel);
+    filterAndTranspose(transposed, result.values, grid.height, kernel);
   }
   return result;
 }

@@ -1,12 +1,13 @@
 import { NOWCAST_STEP_MS } from '@copriti/core/nowcast';
+import { downsampleGrid, type Grid } from '../../../src/radar/extrapolation/grid';
 import type { RadarFrame } from '../../../src/radar/extrapolation/types';
 
-export const WIDTH = 203;
-export const HEIGHT = 157;
+const WIDTH = 203;
+const HEIGHT = 157;
 export const NEWEST_TIME = Date.parse('2027-04-15T06:00:00Z');
 
 /** The rate at a pixel, `step` steps after the newest frame. */
-export type RateFunction = (x: number, y: number, step: number) => number;
+type RateFunction = (x: number, y: number, step: number) => number;
 
 export function createRainCell({
   x = 60,
@@ -43,4 +44,20 @@ export function getCentroidError(frame: RadarFrame, x: number, y: number) {
     ySum += rate * Math.floor(index / WIDTH);
   });
   return Math.hypot(xSum / rateSum - x, ySum / rateSum - y);
+}
+
+export function createObservations(getRate: RateFunction, steps = [-2, -1, 0]) {
+  return createFrames(getRate, steps).map(({ time, width, height, ratesMmH }) => ({
+    ageSteps: (NEWEST_TIME - time) / NOWCAST_STEP_MS,
+    grid: downsampleGrid({ width, height, cellSize: 1, values: ratesMmH }, 2),
+  }));
+}
+
+/** The value of the cell that contains the pixel (`x`, `y`). */
+export function getCellValue({ width, cellSize, values }: Grid, x: number, y: number) {
+  return values[Math.floor(y / cellSize) * width + Math.floor(x / cellSize)]!;
+}
+
+export function getPixelRates(frames: RadarFrame[], x: number, y: number) {
+  return frames.map((frame) => frame.ratesMmH[y * WIDTH + x]!);
 }
