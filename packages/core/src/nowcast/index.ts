@@ -1,3 +1,3 @@
 export * from './imminentRain';
-export { isRainDue, RAINING_MIN_RATE_MM_H } from './rateSeries';
+export { isRainDue, RAIN_SOON_STEP_COUNT, RAINING_MIN_RATE_MM_H } from './rateSeries';
 export * from './types';
