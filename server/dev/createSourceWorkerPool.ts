@@ -8,5 +8,7 @@ export function createSourceWorkerPool<Input, Output>(workerName: string): Pisci
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: Infinity,
+    // A dependency of geotiff throws on import in a thread whose `workerData` is undefined.
+    workerData: {},
   });
 }

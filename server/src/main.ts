@@ -16,7 +16,12 @@ const application = createApplication({
   logger,
   clock: systemClock,
   createWorkerPool: (workerName) =>
-    new Piscina({ filename: new URL(`workers/${workerName}.js`, import.meta.url).href, maxThreads: 1 }),
+    new Piscina({
+      filename: new URL(`workers/${workerName}.js`, import.meta.url).href,
+      maxThreads: 1,
+      // A dependency of geotiff throws on import in a thread whose `workerData` is undefined.
+      workerData: {},
+    }),
 });
 
 const server = application.app.listen(config.PORT);

@@ -10,6 +10,7 @@ import { listForecastVariables } from './modelHours';
 import type { ModelSource } from './quota/modelSource';
 import type { Requester } from './quota/requester';
 
+export const FORECAST_KEY_PREFIX = 'forecast';
 const PAST_HOUR_COUNT = 48;
 
 export interface ForecastService {
@@ -47,7 +48,7 @@ export function createForecastService(context: ServerContext, modelSource: Model
   }
 
   const cache = createCellCache(context, modelSource, {
-    keyPrefix: 'forecast',
+    keyPrefix: FORECAST_KEY_PREFIX,
     schema: forecastSchema,
     maxMemoryEntryCount: 1000,
     maxAgeMs: HOUR_MS,

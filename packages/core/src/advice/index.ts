@@ -5,6 +5,7 @@ export * from './getAdvice';
 export * from './hourPhrases';
 export * from './reliability';
 export * from './renderAdvice';
+export { getPrecipitationKind, type PrecipitationKind } from './situations/imminentRain';
 export * from './types';
 export { isUmbrellaHour } from './umbrella';
 export { getWakingHours, WAKING_END_HOUR, WAKING_START_HOUR } from './wakingHours';

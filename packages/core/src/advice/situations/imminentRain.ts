@@ -10,10 +10,10 @@ const SNOW_MAX_TEMP_C = 1;
 const ENDING_SOON_MAX_MINUTES = 30;
 const NOWCAST_RANGE_MS = NOWCAST_STEP_COUNT * NOWCAST_STEP_MS;
 
-type PrecipitationKind = 'storm' | 'snow' | 'heavyRain' | 'rain';
+export type PrecipitationKind = 'storm' | 'snow' | 'heavyRain' | 'rain';
 
 /** The radar does not report the kind, so it comes from the forecast for `hour`. */
-function getPrecipitationKind({ intensity }: ImminentRain, hour: Hour | undefined): PrecipitationKind {
+export function getPrecipitationKind({ intensity }: ImminentRain, hour: Hour | undefined): PrecipitationKind {
   if (hour && isStormHour(hour)) return 'storm';
   if (hour && (isSnowHour(hour) || (hour.precipMm === 0 && hour.tempC <= SNOW_MAX_TEMP_C))) return 'snow';
   return intensity === 'heavy' ? 'heavyRain' : 'rain';
