@@ -28,6 +28,7 @@ export async function createDevApp(initialScenarioName: string, context: DevCont
     .get('/requests/:standInName', (request, response) =>
       response.json(run.standIns.listRequestUrls(request.params.standInName)),
     )
+    .get('/pushes', (_request, response) => response.json(run.standIns.listPushes()))
     .post('/scenario', async (request, response) => {
       const { name } = parseInput(z.object({ name: z.enum(listScenarioNames()) }), request.body);
       await run.close();

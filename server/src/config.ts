@@ -14,6 +14,7 @@ const configSchema = z.object({
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   CLIENT_REQUESTS_PER_MINUTE: positiveInteger.default(600),
   CLIENT_FORECAST_WEIGHT_PER_DAY: positiveInteger.default(1000),
+  CLIENT_SUBSCRIPTIONS_PER_HOUR: positiveInteger.default(30),
 
   OPEN_METEO_URL: httpUrl.optional(),
   OPEN_METEO_API_KEY: z.string().optional(),
@@ -25,6 +26,11 @@ const configSchema = z.object({
   FORECAST_WEIGHT_PER_HOUR: positiveInteger.default(5000),
   FORECAST_WEIGHT_PER_DAY: positiveInteger.default(10_000),
   FORECAST_CONCURRENCY: positiveInteger.default(1),
+
+  RADAR_API_URL: httpUrl.default('https://radar-api.protezionecivile.it'),
+
+  PUSH_RELAY_URL: httpUrl.optional(),
+  IOS_BUNDLE_ID: z.string().default('it.copriti.app'),
 });
 
 export type Config = z.output<typeof configSchema>;

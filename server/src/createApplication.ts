@@ -4,6 +4,8 @@ import { createForecastFeature } from './forecast/forecastFeature';
 import { createHealthRouter } from './health/healthRoutes';
 import { createApp } from './http/createApp';
 import { createJobRunner, type JobRunner } from './jobs/jobRunner';
+import { createNotificationsFeature } from './notifications/notificationsFeature';
+import { createRadarFeature } from './radar/radarFeature';
 import { createSummariesFeature } from './summaries/summariesFeature';
 
 export interface Application {
@@ -16,7 +18,10 @@ export interface Application {
 function createFeatures(context: ServerContext): Feature[] {
   const forecast = createForecastFeature(context);
   const summaries = createSummariesFeature(context, forecast.modelSource);
-  return [forecast, summaries];
+  const radar = createRadarFeature(context, forecast.forecastService);
+  const notifications = createNotificationsFeature(context);
+  // `runJobsOnce` follows this order: sources, then the features that enqueue pushes, then delivery.
+  return [forecast, summaries, radar, notifications];
 }
 
 export function createApplication(context: ServerContext): Application {

@@ -1,6 +1,8 @@
 import { createDocument } from 'zod-openapi';
 import { forecastPaths } from './forecast/forecastRoutes';
 import { healthPaths } from './health/healthRoutes';
+import { subscriptionPaths } from './notifications/subscriptions/subscriptionRoutes';
+import { nowcastPaths } from './radar/nowcastRoutes';
 import { summaryPaths } from './summaries/summaryRoutes';
 
 export function createOpenApiDocument(): object {
@@ -10,6 +12,8 @@ export function createOpenApiDocument(): object {
     paths: {
       ...forecastPaths,
       ...summaryPaths,
+      ...nowcastPaths,
+      ...subscriptionPaths,
       ...healthPaths,
     },
   });

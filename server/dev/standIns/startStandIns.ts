@@ -3,16 +3,16 @@ import type { Environment } from '../../src/config';
 import { listenOnLoopback } from '../listenOnLoopback';
 import { type Fault, injectFault } from './injectFault';
 import { createOpenMeteoStandIn } from './openMeteo/openMeteoStandIn';
+import { createPushRelayStandIn, type DevicePush } from './pushRelayStandIn';
+import { createRadarStandIn } from './radar/radarStandIn';
 import type { StandIn, StandInContext } from './standIn';
 
 type StandInFactories = Record<string, (context: StandInContext) => StandIn>;
 
 const WEATHER_SOURCES: StandInFactories = {
   openMeteo: createOpenMeteoStandIn,
+  radar: createRadarStandIn,
 };
-
-/** These stay in place when the real weather sources are used. */
-const DELIVERY_SERVICES: StandInFactories = {};
 
 export interface StandIns {
   /** Each stand-in is mounted at `<url>/<name>`. */
@@ -20,6 +20,7 @@ export interface StandIns {
   environment: Environment;
   setFault: (name: string, fault: Fault) => void;
   listRequestUrls: (name: string) => string[];
+  listPushes: () => DevicePush[];
   close: () => void;
 }
 
@@ -37,7 +38,12 @@ export async function startStandIns(
     requestUrls.push(url + request.originalUrl);
     next();
   });
-  const factories = usesLiveWeather ? DELIVERY_SERVICES : { ...WEATHER_SOURCES, ...DELIVERY_SERVICES };
+  const pushRelay = createPushRelayStandIn();
+  // The relay stays in place when the real weather sources are used.
+  const factories: StandInFactories = {
+    ...(!usesLiveWeather && WEATHER_SOURCES),
+    pushRelay: () => pushRelay,
+  };
   for (const [name, createStandIn] of Object.entries(factories)) {
     const standIn = createStandIn(context);
     app.use(
@@ -55,6 +61,7 @@ export async function startStandIns(
       faults[name] = fault;
     },
     listRequestUrls: (name) => requestUrls.filter((requestUrl) => requestUrl.startsWith(`${url}/${name}`)),
+    listPushes: pushRelay.listPushes,
     close,
   };
 }

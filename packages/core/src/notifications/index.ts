@@ -1,1 +1,2 @@
+export * from './quietTime';
 export * from './types';
