@@ -5,6 +5,7 @@ import { createHealthRouter } from './health/healthRoutes';
 import { createApp } from './http/createApp';
 import { createJobRunner, type JobRunner } from './jobs/jobRunner';
 import { createNotificationsFeature } from './notifications/notificationsFeature';
+import { createRainSoonFeature } from './notifications/rainSoon/rainSoonFeature';
 import { createRadarFeature } from './radar/radarFeature';
 import { createSummariesFeature } from './summaries/summariesFeature';
 
@@ -20,8 +21,14 @@ function createFeatures(context: ServerContext): Feature[] {
   const summaries = createSummariesFeature(context, forecast.modelSource);
   const radar = createRadarFeature(context, forecast.forecastService);
   const notifications = createNotificationsFeature(context);
+  const rainSoon = createRainSoonFeature(
+    context,
+    notifications,
+    radar.radarService,
+    forecast.forecastService,
+  );
   // `runJobsOnce` follows this order: sources, then the features that enqueue pushes, then delivery.
-  return [forecast, summaries, radar, notifications];
+  return [forecast, summaries, radar, rainSoon, notifications];
 }
 
 export function createApplication(context: ServerContext): Application {

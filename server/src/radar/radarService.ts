@@ -27,7 +27,7 @@ export interface RadarService {
 }
 
 export function createRadarService(
-  { config, clock, logger }: ServerContext,
+  { config, clock, logger }: Pick<ServerContext, 'config' | 'clock' | 'logger'>,
   runTask: (task: NowcastTask) => Promise<RadarFrame[]>,
 ): RadarService {
   const runExclusively = pLimit(1);

@@ -36,7 +36,7 @@ export function getRadarSeries(
 }
 
 /** Spreads each hour's precipitation evenly over its steps. */
-export function getModelSeries(forecast: Forecast, now: EpochMs): RateSeries {
+export function getModelSeries(forecast: Pick<Forecast, 'hours'>, now: EpochMs): RateSeries {
   const hours = getHoursBetween(forecast.hours, now - HOUR_MS, now + SERIES_DURATION_MS + HOUR_MS);
   return buildSeries(now, (time) => findHour(hours, time)?.precipMm);
 }

@@ -15,7 +15,7 @@ const RADAR_SITES = [
   { lat: 41.9, lon: 12.2 },
   { lat: 41.7, lon: 14.6 },
   { lat: 39.9, lon: 9.5 },
-  { lat: 40.5, lon: 17.3 },
+  { lat: 40.5, lon: 17.1 },
   { lat: 39.4, lon: 16.6 },
   { lat: 38.1, lon: 15.6 },
   { lat: 37.1, lon: 14.8 },

@@ -45,7 +45,7 @@ function toOutboxRow(push: Push, now: EpochMs): Insertable<NotificationTables['p
   };
 }
 
-export function createOutbox({ database, clock }: ServerContext): Outbox {
+export function createOutbox({ database, clock }: Pick<ServerContext, 'database' | 'clock'>): Outbox {
   return {
     async enqueuePushes(pushes) {
       // Replicas that insert the same keys in the same order wait for each other instead of deadlocking.

@@ -12,6 +12,7 @@ const PAGE_SIZE = 5000;
 /** What a job needs in order to word a push. */
 export interface Subscriber extends Omit<PushPreferences, PushToggle> {
   id: number;
+  radarPixelIndex: number;
 }
 
 export interface SubscriptionRepository {
@@ -82,7 +83,7 @@ export function createSubscriptionRepository(database: Kysely<Database>): Subscr
       const query = database
         .selectFrom('subscriptions')
         .select(['id', 'language', 'dialectCode', 'units', 'morningTime'])
-        .select(['primaryPlace', 'outingPlace', 'snowPlace'])
+        .select(['primaryPlace', 'outingPlace', 'snowPlace', 'radarPixelIndex'])
         .where(filter)
         .orderBy('id')
         .limit(PAGE_SIZE);
