@@ -1,5 +1,6 @@
+import fc from 'fast-check';
 import { getTestTime } from '../testing';
-import { toIsoInstant } from '../time';
+import { MINUTE_MS, toIsoInstant } from '../time';
 import { findImminentRain, findImminentRainInSeries, findRainPeriod, isRainingNow } from './imminentRain';
 import { NOWCAST_STEP_MS } from './types';
 
@@ -113,5 +114,25 @@ describe('findRainPeriod', () => {
 
   it('returns null for a trace', () => {
     expect(findRainPeriod(createSteps([0, 0.3, 0.3, 0]), startTime)).toBeNull();
+  });
+
+  it('has the start and end of the imminent rain whenever there is one', () => {
+    const rates = fc.array(fc.constantFrom(0, 0, 0, 0.05, 0.1, 1.3, 5, null), {
+      minLength: 8,
+      maxLength: 24,
+    });
+    const property = fc.property(rates.map(createSteps), (steps) => {
+      const rain = findImminentRain(steps, startTime);
+      fc.pre(rain !== null);
+      const rainStartTime = startTime + rain.minutesUntilStart * MINUTE_MS;
+      expect(findRainPeriod(steps, startTime)).toEqual({
+        start: toIsoInstant(rainStartTime),
+        end:
+          rain.durationMinutes === null
+            ? null
+            : toIsoInstant(rainStartTime + rain.durationMinutes * MINUTE_MS),
+      });
+    });
+    fc.assert(property, { seed: 1 });
   });
 });

@@ -6,7 +6,7 @@ export function createVectorField(shape: GridShape): VectorField {
   return { x: createGrid(shape), y: createGrid(shape) };
 }
 
-/** Extends each backward trajectory in `offsets` (from a cell to the origin of its air) by `stepCount` steps. */
+/** Extends `offsets`, the vectors from each cell to the origin of its air, by `stepCount` steps. */
 export function traceUpstream(
   motion: VectorField,
   stepCount: number,

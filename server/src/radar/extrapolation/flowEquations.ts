@@ -18,7 +18,7 @@ export function createFlowEquations(shape: GridShape): FlowEquations {
   };
 }
 
-/** Adds the constraints of an image pair. `advected` is the earlier image, moved by `motion` for `stepCount` steps. */
+/** Adds an image pair, `stepCount` steps apart. `advected` is the earlier image, moved by `motion`. */
 export function addFlowConstraints(
   equations: FlowEquations,
   motion: VectorField,

@@ -8,7 +8,7 @@ const CUTOFF_WINDOW_KM = 8;
 /** Below 1, so that uniform drizzle exceeds its own cutoff. */
 const CUTOFF_FRACTION_OF_MEAN = 0.95;
 const MAX_CUTOFF_RATE_MM_H = 0.7;
-/** Hysteresis: a full cutoff would report current light rain as dry, and the push would go to users already in it. */
+/** Hysteresis: the full cutoff would report current light rain as dry, and so trigger a push. */
 const WET_CUTOFF_FACTOR = 0.5;
 
 /**
