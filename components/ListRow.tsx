@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '@/contexts/ThemeContext';
+import { SPACING } from '@/theme';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ListRowProps extends Omit<TouchableProps, 'aria-label' | 'style'> {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** What a screen reader says for `leading` and `trailing`, after the title and the subtitle. */
+  valueLabel?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  valueLabel,
+  ...props
+}: ListRowProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      aria-label={[title, subtitle, valueLabel].filter(Boolean).join(', ')}
+      style={[styles.row, { borderColor: colors.divider }]}
+      {...props}
+    >
+      {leading}
+      <View style={styles.texts}>
+        <Text variant="title">{title}</Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {trailing}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: 10,
+    borderBottomWidth: 1,
+  },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '@/contexts/ThemeContext';
+import { type ColorName, SPACING } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface NoticeProps {
+  icon: IconName;
+  message: string;
+  color?: ColorName;
+}
+
+/** A quiet line about the state of the data on screen. */
+export function Notice({ icon, message, color = 'textSecondary' }: NoticeProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.notice, { backgroundColor: colors.surface }]}>
+      <Icon name={icon} size={18} color={color} />
+      <Text variant="caption" color={color} style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: 12,
+  },
+  message: { flex: 1 },
+});

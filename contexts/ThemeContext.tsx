@@ -1,0 +1,30 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { createContext, type PropsWithChildren, type ReactNode, use, useEffect } from 'react';
+import { useColorScheme } from 'react-native';
+import { COLORS, type Colors, type ColorScheme } from '@/theme';
+import { useSettings } from './useSettings';
+
+const ColorSchemeContext = createContext<ColorScheme>('light');
+
+export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
+  const { theme } = useSettings();
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = theme === 'system' ? systemScheme : theme;
+
+  useEffect(() => {
+    void setBackgroundColorAsync(COLORS[scheme].background);
+  }, [scheme]);
+
+  return (
+    <ColorSchemeContext value={scheme}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      {children}
+    </ColorSchemeContext>
+  );
+}
+
+export function useTheme(): { scheme: ColorScheme; colors: Colors } {
+  const scheme = use(ColorSchemeContext);
+  return { scheme, colors: COLORS[scheme] };
+}

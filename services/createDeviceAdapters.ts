@@ -1,0 +1,12 @@
+import type { Services } from './Services';
+import { createDeviceConnectivity } from './connectivity/deviceConnectivity';
+import type { DeviceStorage } from './openDeviceStorage';
+
+/** The services that need a phone. */
+export type DeviceAdapters = Omit<Services, keyof DeviceStorage | 'api' | 'clock'>;
+
+export function createDeviceAdapters(): DeviceAdapters {
+  return {
+    connectivity: createDeviceConnectivity(),
+  };
+}

@@ -1,0 +1,17 @@
+import { systemClock } from '@copriti/core/time';
+import type { Services } from './Services';
+import { createApiClient } from './api/apiClient';
+import { createDeviceAdapters } from './createDeviceAdapters';
+import { openDeviceStorage } from './openDeviceStorage';
+
+export async function createDeviceServices(): Promise<Services> {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the app was bundled');
+
+  return {
+    ...(await openDeviceStorage()),
+    ...createDeviceAdapters(),
+    api: createApiClient(apiUrl, fetch),
+    clock: systemClock,
+  };
+}

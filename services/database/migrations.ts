@@ -1,0 +1,21 @@
+/** Append only: `PRAGMA user_version` is the number of entries that a database has applied. */
+export const MIGRATIONS: readonly string[] = [
+  `CREATE TABLE saved_places (
+     id TEXT PRIMARY KEY NOT NULL,
+     kind TEXT NOT NULL,
+     name TEXT NOT NULL,
+     custom_name TEXT,
+     province TEXT NOT NULL,
+     region TEXT NOT NULL,
+     lat REAL NOT NULL,
+     lon REAL NOT NULL,
+     elevation_m REAL NOT NULL,
+     sort_index INTEGER NOT NULL,
+     created_at TEXT NOT NULL
+   );
+   CREATE TABLE response_cache (
+     cache_key TEXT PRIMARY KEY NOT NULL,
+     fetched_at TEXT NOT NULL,
+     body TEXT NOT NULL
+   );`,
+];
