@@ -1,3 +1,4 @@
+import { WET_MIN_PRECIP_MM } from '../../../src/forecast/blend/precipitation';
 import type { ScenarioWeather } from './scenarioWeather';
 
 /** The number of wet models that keeps the median at `precipMm` and comes closest to `precipProb`. */
@@ -26,7 +27,7 @@ export function getModelValues(
   return {
     temperature_2m: hour.tempC + tempOffsetC,
     apparent_temperature: hour.feelsC + tempOffsetC,
-    precipitation: modelIndex < wetModelCount ? precedingHour.precipMm : 0,
+    precipitation: modelIndex < wetModelCount ? Math.max(precedingHour.precipMm, WET_MIN_PRECIP_MM) : 0,
     precipitation_probability: Math.min(
       Math.max(2 * precedingHour.precipProb - (100 * wetModelCount) / modelCount, 0),
       100,

@@ -1,0 +1,4 @@
+export { MainLayout as default } from '@/features/shell/MainLayout';
+
+// A screen opened by a link or a notification has the tabs beneath it.
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,33 @@
+import type { Services } from '@/services/Services';
+import { createApiClient } from '@/services/api/apiClient';
+import type { DeviceAdapters } from '@/services/createDeviceAdapters';
+import { openDeviceStorage } from '@/services/openDeviceStorage';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { createBrowserAdapters } from './browser/createBrowserAdapters';
+import { getDevOptions } from './devOptions';
+import { joinScenario } from './joinScenario';
+import { seedStorage } from './seedStorage';
+
+/** The dev server runs beside Metro, so Metro's host reaches it from a phone on the same network too. */
+function getDevServerUrl(): string {
+  const metroHost = Constants.expoConfig?.hostUri ?? 'localhost';
+  return `http://${new URL(`http://${metroHost}`).hostname}:${process.env.EXPO_PUBLIC_DEV_SERVER_PORT}`;
+}
+
+async function createAdapters(): Promise<DeviceAdapters> {
+  if (Platform.OS === 'web') return createBrowserAdapters();
+  // Imported on demand, because several of these libraries throw when a browser loads them.
+  return (await import('@/services/createDeviceAdapters')).createDeviceAdapters();
+}
+
+export async function createDevServices(): Promise<Services> {
+  const { apiUrl = getDevServerUrl(), seed } = getDevOptions();
+  const storage = await openDeviceStorage();
+  const clock = await joinScenario(apiUrl, storage.database);
+  if (seed) await seedStorage(storage, seed, clock.getTime());
+  // Lets the screenshot run change the language without leaving the screen.
+  globalThis.copritiDevSettingsStore = storage.settingsStore;
+
+  return { ...storage, ...(await createAdapters()), api: createApiClient(apiUrl, fetch), clock };
+}

@@ -1,0 +1,18 @@
+import type { Settings } from '@/services/settings/settings';
+import type { SettingsStore } from '@/services/settings/settingsStore';
+
+/** What an end-to-end test sets before the app loads. */
+export interface DevOptions {
+  apiUrl?: string;
+  /** Skips onboarding on the first launch. */
+  seed?: { placeIds: string[]; settings: Partial<Settings> };
+}
+
+declare global {
+  var copritiDevOptions: DevOptions | undefined;
+  var copritiDevSettingsStore: SettingsStore;
+}
+
+export function getDevOptions(): DevOptions {
+  return globalThis.copritiDevOptions ?? {};
+}

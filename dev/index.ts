@@ -1,0 +1,4 @@
+import { registerApp } from '../registerApp';
+import { createDevServices } from './createDevServices';
+
+registerApp(createDevServices());

@@ -1,0 +1,55 @@
+import type { Forecast } from '@copriti/core/forecast';
+import { type ForecastPoint, roundPosition } from '@copriti/core/places';
+import { MINUTE_MS } from '@copriti/core/time';
+import { z } from 'zod';
+import { getResponseData } from '@/services/api/apiClient';
+import type { CachedResource } from '@/services/cache/responseCache';
+
+const FORECAST_STALE_TIME_MS = 15 * MINUTE_MS;
+
+export const hourSchema = z.object({
+  time: z.iso.datetime(),
+  tempC: z.number(),
+  feelsC: z.number(),
+  precipMm: z.number(),
+  precipProb: z.number(),
+  cloudPct: z.number(),
+  windKmh: z.number(),
+  gustKmh: z.number(),
+  windDirDeg: z.number(),
+  weatherCode: z.number(),
+  snowfallCm: z.number(),
+  snowDepthM: z.number().nullable(),
+  isDay: z.boolean(),
+});
+
+export const daySchema = z.object({
+  date: z.iso.date(),
+  minC: z.number(),
+  maxC: z.number(),
+  precipSumMm: z.number(),
+  precipProbMax: z.number(),
+  sunrise: z.iso.datetime(),
+  sunset: z.iso.datetime(),
+  snowfallSumCm: z.number(),
+  weatherCodeDom: z.number(),
+  spread: z.number().nullable(),
+  modelCount: z.number(),
+});
+
+const forecastSchema = z.object({
+  fetchedAt: z.iso.datetime(),
+  hours: z.array(hourSchema),
+  days: z.array(daySchema),
+});
+
+export function getForecastResource(point: ForecastPoint): CachedResource<Forecast> {
+  const query = { ...roundPosition(point), elevationM: point.elevationM };
+  return {
+    cacheKey: `forecast:${query.lat}:${query.lon}:${query.elevationM}`,
+    schema: forecastSchema,
+    staleTimeMs: FORECAST_STALE_TIME_MS,
+    fetchData: (api) => getResponseData(api.GET('/forecast', { params: { query } })),
+    getFetchedAt: (forecast) => forecast.fetchedAt,
+  };
+}

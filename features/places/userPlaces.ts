@@ -1,0 +1,19 @@
+import type { Place } from '@copriti/core/places';
+import type { Settings } from '@/services/settings/settings';
+import type { SavedPlace } from './savedPlaceRepository';
+
+/**
+ * The follow-me entry, then the saved towns. The first is the primary place, which notifications and the
+ * widget describe.
+ */
+export function listUserTowns(
+  { followMe, currentPlace }: Settings,
+  savedPlaces: readonly SavedPlace[],
+): Place[] {
+  const savedTowns = savedPlaces.filter((place) => place.kind === 'municipality');
+  return followMe && currentPlace ? [currentPlace, ...savedTowns] : savedTowns;
+}
+
+export function getPlaceLabel(place: Place & Partial<Pick<SavedPlace, 'customName'>>): string {
+  return place.customName ?? place.name;
+}

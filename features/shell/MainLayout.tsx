@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { ScreenStack } from './ScreenStack';
+
+/** Everything after onboarding. Hooks that must run whichever screen is open belong here. */
+export function MainLayout(): ReactNode {
+  return <ScreenStack />;
+}

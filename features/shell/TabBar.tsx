@@ -1,0 +1,59 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useTheme } from '@/contexts/ThemeContext';
+import { SPACING } from '@/theme';
+
+const TABS = [
+  { routeName: 'index', labelKey: 'common.tabs.today', icon: 'map-marker' },
+  { routeName: 'map', labelKey: 'common.tabs.map', icon: 'radar' },
+  { routeName: 'plans', labelKey: 'common.tabs.plans', icon: 'calendar-check' },
+  { routeName: 'mountain', labelKey: 'common.tabs.mountain', icon: 'image-filter-hdr' },
+  { routeName: 'settings', labelKey: 'common.tabs.settings', icon: 'cog' },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const tabs = TABS.filter((tab) => state.routeNames.includes(tab.routeName));
+  if (tabs.length < 2) return null;
+
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom, borderColor: colors.divider, backgroundColor: colors.background },
+      ]}
+    >
+      {tabs.map(({ routeName, labelKey, icon }) => {
+        const isSelected = state.routes[state.index]?.name === routeName;
+        const color = isSelected ? 'text' : 'textSecondary';
+        return (
+          <Touchable
+            key={routeName}
+            role="tab"
+            aria-label={t(labelKey)}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(routeName)}
+            style={styles.tab}
+          >
+            <Icon name={icon} size={28} color={color} />
+            <Text variant="tabLabel" color={color} numberOfLines={1} adjustsFontSizeToFit>
+              {t(labelKey)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,67 @@
+import { getUpcomingHours, type Hour } from '@copriti/core/forecast';
+import { getRomeClockTime } from '@copriti/core/time';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SectionLabel } from '@/components/SectionLabel';
+import { Text } from '@/components/Text';
+import { WeatherIcon } from '@/components/WeatherIcon';
+import { useNow } from '@/contexts/NowContext';
+import { useFormatters } from '@/contexts/useFormatters';
+import { SCREEN_PADDING, SPACING } from '@/theme';
+import { formatRainChance } from '../forecast/rainChance';
+
+const VISIBLE_HOUR_COUNT = 24;
+
+function HourColumn({ hour, isCurrent }: { hour: Hour; isCurrent: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { formatSky, formatTemperature } = useFormatters();
+  const time = getRomeClockTime(hour.time);
+  const temperature = formatTemperature(hour.tempC);
+  const label = t('today.hours.label', {
+    time,
+    sky: formatSky(hour.weatherCode),
+    temperature,
+    precipProb: hour.precipProb,
+  });
+
+  return (
+    <View accessible aria-label={label} style={styles.column}>
+      <Text variant="caption" color="textSecondary">
+        {isCurrent ? t('common.now') : time.slice(0, 2)}
+      </Text>
+      <WeatherIcon weatherCode={hour.weatherCode} isDay={hour.isDay} />
+      <Text variant="title">{temperature}</Text>
+      <Text variant="caption" color="rain">
+        {formatRainChance(hour.precipProb)}
+      </Text>
+    </View>
+  );
+}
+
+export function HoursSection({ hours }: { hours: readonly Hour[] }): ReactNode {
+  const { t } = useTranslation();
+  const visibleHours = getUpcomingHours(hours, useNow()).slice(0, VISIBLE_HOUR_COUNT);
+  return (
+    <View style={styles.section}>
+      <SectionLabel label={t('today.hours.title')} />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.columns}
+      >
+        {visibleHours.map((hour, index) => (
+          <HourColumn key={hour.time} hour={hour} isCurrent={index === 0} />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.sm },
+  strip: { marginHorizontal: -SCREEN_PADDING },
+  columns: { paddingHorizontal: SCREEN_PADDING - SPACING.md },
+  column: { minWidth: 58, alignItems: 'center', paddingHorizontal: SPACING.sm },
+});

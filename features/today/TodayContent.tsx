@@ -1,0 +1,57 @@
+import { getAdvice, renderAdviceSentence } from '@copriti/core/advice';
+import { findDay, findHour } from '@copriti/core/forecast';
+import type { Place } from '@copriti/core/places';
+import { getRomeDate } from '@copriti/core/time';
+import type { ReactNode } from 'react';
+import { FailureState } from '@/components/FailureState';
+import { ScrollContent } from '@/components/ScrollContent';
+import { StaleDataNotice } from '@/components/StaleDataNotice';
+import { Text } from '@/components/Text';
+import { useNow } from '@/contexts/NowContext';
+import { useSettings } from '@/contexts/useSettings';
+import { ForecastFooter } from '../forecast/ForecastFooter';
+import { useForecast } from '../forecast/useForecast';
+import { AdviceCards } from './AdviceCards';
+import { CurrentConditions } from './CurrentConditions';
+import { DayDetails } from './DayDetails';
+import { DryWindowSection } from './DryWindowSection';
+import { HoursSection } from './HoursSection';
+import { TodaySkeleton } from './TodaySkeleton';
+import { WeekSection } from './WeekSection';
+
+export function TodayContent({ place }: { place: Place }): ReactNode {
+  const settings = useSettings();
+  const now = useNow();
+  const forecastQuery = useForecast(place);
+
+  const forecast = forecastQuery.entry?.data;
+  const hour = forecast && findHour(forecast.hours, now);
+  const day = forecast && findDay(forecast, getRomeDate(now));
+  const advice = forecast && getAdvice({ placeId: place.id, forecast, now });
+
+  if (!hour || !day || !advice) {
+    // A forecast that has run out is of no more use than a failed request.
+    const failure = forecastQuery.failure ?? (forecast ? 'error' : null);
+    return (
+      <ScrollContent>
+        {failure ? <FailureState failure={failure} onRetry={forecastQuery.refresh} /> : <TodaySkeleton />}
+      </ScrollContent>
+    );
+  }
+
+  return (
+    <ScrollContent isRefreshable>
+      <StaleDataNotice query={forecastQuery} />
+      <CurrentConditions hour={hour} day={day} advice={advice} />
+      <Text testID="advice-sentence" variant="headline">
+        {renderAdviceSentence(advice, settings)}
+      </Text>
+      <AdviceCards advice={advice} />
+      <DryWindowSection advice={advice} hours={forecast.hours} />
+      <HoursSection hours={forecast.hours} />
+      <WeekSection forecast={forecast} />
+      <DayDetails hour={hour} day={day} />
+      <ForecastFooter fetchedAt={forecast.fetchedAt} />
+    </ScrollContent>
+  );
+}

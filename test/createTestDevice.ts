@@ -1,0 +1,43 @@
+import { getTestTime } from '@copriti/core/testing';
+import { type EpochMs, systemClock } from '@copriti/core/time';
+import { seedStorage } from '@/dev/seedStorage';
+import type { Services } from '@/services/Services';
+import { migrateDatabase } from '@/services/database/migrateDatabase';
+import type { Settings } from '@/services/settings/settings';
+import { openSettingsStore } from '@/services/settings/settingsStore';
+import { createFakeNetwork, type RouteHandlers } from './createFakeNetwork';
+import { createMemoryStorage } from './createMemoryStorage';
+import { openSqlJsDatabase } from './openSqlJsDatabase';
+import { openTestPlaceCatalog } from './openTestPlaceCatalog';
+import { PLACE_IDS } from './placeIds';
+
+export interface TestDeviceOptions {
+  now?: EpochMs;
+  placeIds?: string[];
+  settings?: Partial<Settings>;
+  routes?: RouteHandlers;
+}
+
+export type TestDevice = Awaited<ReturnType<typeof createTestDevice>>;
+
+/** An onboarded phone in English with real SQL and a fake network. Its clock is Jest's fake system time. */
+export async function createTestDevice(options: TestDeviceOptions = {}) {
+  const { now = getTestTime('08:00'), placeIds = [PLACE_IDS.bologna], settings = {} } = options;
+  const storage = {
+    database: await openSqlJsDatabase(),
+    placeCatalog: await openTestPlaceCatalog(),
+    settingsStore: await openSettingsStore(createMemoryStorage(), 'en'),
+  };
+  await migrateDatabase(storage.database);
+  await seedStorage(storage, { placeIds, settings }, now);
+  jest.useFakeTimers({ now });
+
+  const network = createFakeNetwork(options.routes);
+  const services = {
+    ...storage,
+    api: network.api,
+    clock: systemClock,
+    connectivity: network.connectivity,
+  } satisfies Services;
+  return { services, network };
+}
