@@ -1,0 +1,8 @@
+import { findChromium } from './findChromium';
+
+try {
+  findChromium();
+} catch (error) {
+  console.error(String(error));
+  process.exitCode = 1;
+}
