@@ -1,46 +1,43 @@
-import type { Place } from '@copriti/core/places';
-import { useQuery } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import type { Place, PlaceKind } from '@copriti/core/places';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { SearchField } from '@/components/SearchField';
-import { SectionLabel } from '@/components/SectionLabel';
-import { useServices } from '@/contexts/ServicesContext';
-import { TownList } from './TownList';
+import { LargestTowns } from './LargestTowns';
 import { TownSearchResults } from './TownSearchResults';
+import { TOWN_KINDS } from './userPlaces';
 
-const SUGGESTED_TOWN_COUNT = 8;
-
-interface TownSearchProps {
+interface TownSearchProps extends PropsWithChildren {
   onSelect: (town: Place) => void;
+  kinds?: readonly PlaceKind[];
   autoFocus?: boolean;
 }
 
-/** A search field with its results, and the largest towns until something is typed. */
-export function TownSearch({ onSelect, autoFocus }: TownSearchProps): ReactNode {
+/** A search field with its results. Until something is typed it shows `children`, then the largest towns. */
+export function TownSearch({
+  onSelect,
+  kinds = TOWN_KINDS,
+  autoFocus,
+  children,
+}: TownSearchProps): ReactNode {
   const { t } = useTranslation();
-  const { placeCatalog } = useServices();
   const [query, setQuery] = useState('');
-  const { data: largestTowns = [] } = useQuery({
-    queryKey: ['largestMunicipalities', SUGGESTED_TOWN_COUNT],
-    queryFn: () => placeCatalog.listLargestMunicipalities(SUGGESTED_TOWN_COUNT),
-  });
+  const hasOnlyTowns = kinds.every((kind) => kind === 'municipality');
 
   return (
     <>
       <SearchField
-        placeholder={t('places.search.placeholder')}
+        placeholder={t(hasOnlyTowns ? 'places.search.placeholder' : 'places.search.anyKindPlaceholder')}
         query={query}
         onChangeQuery={setQuery}
         autoFocus={autoFocus}
       />
       {query.trim() === '' ? (
-        <View>
-          <SectionLabel label={t('places.search.largestTowns')} />
-          <TownList towns={largestTowns} onSelect={onSelect} />
-        </View>
+        <>
+          {children}
+          {kinds.includes('municipality') && <LargestTowns onSelect={onSelect} />}
+        </>
       ) : (
-        <TownSearchResults query={query} onSelect={onSelect} />
+        <TownSearchResults query={query} kinds={kinds} onSelect={onSelect} />
       )}
     </>
   );

@@ -37,3 +37,7 @@ export async function insertSavedPlace(database: SqlDatabase, place: Place, now:
     ],
   );
 }
+
+export async function deleteSavedPlace(database: SqlDatabase, placeId: string): Promise<void> {
+  await database.runAsync('DELETE FROM saved_places WHERE id = ?', [placeId]);
+}

@@ -7,7 +7,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useServices } from '@/contexts/ServicesContext';
-import { insertSavedPlace, listSavedPlaces, type SavedPlace } from './savedPlaceRepository';
+import type { Services } from '@/services/Services';
+import { deleteSavedPlace, insertSavedPlace, listSavedPlaces, type SavedPlace } from './savedPlaceRepository';
+import { removePlaceReferences } from './userPlaces';
 
 const SAVED_PLACES_KEY = ['savedPlaces'];
 
@@ -25,11 +27,27 @@ export function useSavedPlaces(): SavedPlace[] {
   return useSavedPlacesQuery().data ?? [];
 }
 
-export function useSavePlace(): UseMutateFunction<void, Error, Place> {
-  const { database, clock } = useServices();
+function useSavedPlacesMutation<Input>(
+  write: (services: Services, input: Input) => Promise<void>,
+): UseMutateFunction<void, Error, Input> {
+  const services = useServices();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (place: Place) => insertSavedPlace(database, place, clock.getTime()),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: SAVED_PLACES_KEY }),
+    mutationFn: (input: Input) => write(services, input),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: SAVED_PLACES_KEY }),
   }).mutate;
+}
+
+export function useSavePlace(): UseMutateFunction<void, Error, Place> {
+  return useSavedPlacesMutation(({ database, clock }, place: Place) =>
+    insertSavedPlace(database, place, clock.getTime()),
+  );
+}
+
+/** Takes the place's id. Also clears the settings that refer to the place. */
+export function useDeletePlace(): UseMutateFunction<void, Error, string> {
+  return useSavedPlacesMutation(async ({ database, settingsStore }, placeId: string) => {
+    await deleteSavedPlace(database, placeId);
+    await settingsStore.updateSettings(removePlaceReferences(settingsStore.getSettings(), placeId));
+  });
 }

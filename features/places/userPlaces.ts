@@ -1,6 +1,8 @@
-import type { Place } from '@copriti/core/places';
+import type { Place, PlaceKind } from '@copriti/core/places';
 import type { Settings } from '@/services/settings/settings';
 import type { SavedPlace } from './savedPlaceRepository';
+
+export const TOWN_KINDS: readonly PlaceKind[] = ['municipality'];
 
 /**
  * The follow-me entry, then the saved towns. The first is the primary place, which notifications and the
@@ -16,4 +18,19 @@ export function listUserTowns(
 
 export function getPlaceLabel(place: Place & Partial<Pick<SavedPlace, 'customName'>>): string {
   return place.customName ?? place.name;
+}
+
+/** A notification whose target is `placeId` is turned off. */
+export function removePlaceReferences(
+  { selectedPlaceId, notificationPrefs }: Settings,
+  placeId: string,
+): Partial<Settings> {
+  return {
+    selectedPlaceId: selectedPlaceId === placeId ? null : selectedPlaceId,
+    notificationPrefs: {
+      ...notificationPrefs,
+      ...(notificationPrefs.outingPlaceId === placeId && { fridayOuting: false, outingPlaceId: null }),
+      ...(notificationPrefs.snowPlaceId === placeId && { freshSnow: false, snowPlaceId: null }),
+    },
+  };
 }
