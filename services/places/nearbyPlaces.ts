@@ -1,5 +1,5 @@
 import { type Coordinates, getDistanceKm, type PlaceKind } from '@copriti/core/places';
-import type { SqlDatabase } from '../database/SqlDatabase';
+import type { SqlDatabase, SqlValue } from '../database/SqlDatabase';
 import { createPlaceholders, selectPlaces } from './placeRows';
 import type { CatalogPlace, NearbyPlace, PlaceFilter } from './types';
 
@@ -34,16 +34,40 @@ export async function findNearestPlaces(
   return sortByDistance(places, origin);
 }
 
-export async function findPlacesWithin(
+/** The places within `radiusKm` that satisfy the SQL `condition`. */
+async function selectPlacesWithin(
+  database: SqlDatabase,
+  origin: Coordinates,
+  radiusKm: number,
+  condition: string,
+  conditionParams: readonly SqlValue[],
+): Promise<NearbyPlace[]> {
+  const places = await selectPlaces(database, `WHERE ${FLAT_DISTANCE_SQUARED} <= ? AND ${condition}`, [
+    ...getFlatDistanceParams(origin),
+    (radiusKm * MAX_FLAT_DISTANCE_RATIO) ** 2,
+    ...conditionParams,
+  ]);
+  return sortByDistance(places, origin).filter(({ distanceKm }) => distanceKm <= radiusKm);
+}
+
+export function findPlacesWithin(
   database: SqlDatabase,
   origin: Coordinates,
   radiusKm: number,
   kinds: readonly PlaceKind[],
 ): Promise<NearbyPlace[]> {
-  const places = await selectPlaces(
-    database,
-    `WHERE ${FLAT_DISTANCE_SQUARED} <= ? AND kind IN (${createPlaceholders(kinds)})`,
-    [...getFlatDistanceParams(origin), (radiusKm * MAX_FLAT_DISTANCE_RATIO) ** 2, ...kinds],
-  );
-  return sortByDistance(places, origin).filter(({ distanceKm }) => distanceKm <= radiusKm);
+  return selectPlacesWithin(database, origin, radiusKm, `kind IN (${createPlaceholders(kinds)})`, kinds);
+}
+
+export function findCellTownsWithin(
+  database: SqlDatabase,
+  origin: Coordinates,
+  radiusKm: number,
+  cellSizeDeg: Coordinates,
+): Promise<NearbyPlace[]> {
+  // With a single MAX aggregate, SQLite reads `id` from the row that holds the maximum.
+  const isLargestInCell = `id IN (SELECT id FROM (
+    SELECT id, MAX(IFNULL(population, 0)) FROM places WHERE kind = 'municipality'
+    GROUP BY CAST(lat / ? AS INTEGER), CAST(lon / ? AS INTEGER), landmass))`;
+  return selectPlacesWithin(database, origin, radiusKm, isLargestInCell, [cellSizeDeg.lat, cellSizeDeg.lon]);
 }

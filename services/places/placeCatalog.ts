@@ -1,6 +1,6 @@
 import type { Coordinates, PlaceKind } from '@copriti/core/places';
 import type { SqlDatabase } from '../database/SqlDatabase';
-import { findNearestPlaces, findPlacesWithin } from './nearbyPlaces';
+import { findCellTownsWithin, findNearestPlaces, findPlacesWithin } from './nearbyPlaces';
 import { selectPlaces } from './placeRows';
 import { searchPlaces } from './placeSearch';
 import type { CatalogPlace, NearbyPlace, PlaceFilter } from './types';
@@ -20,6 +20,12 @@ export interface PlaceCatalog {
     radiusKm: number,
     kinds: readonly PlaceKind[],
   ): Promise<NearbyPlace[]>;
+  /** The most populous municipality of each landmass in each cell of a fixed grid. Nearest first. */
+  findCellTownsWithin(
+    coordinates: Coordinates,
+    radiusKm: number,
+    cellSizeDeg: Coordinates,
+  ): Promise<NearbyPlace[]>;
   /** Most populous first. A province can have several capitals. */
   listProvincialCapitals(): Promise<CatalogPlace[]>;
   /** Most populous first. */
@@ -33,6 +39,8 @@ export function createPlaceCatalog(database: SqlDatabase): PlaceCatalog {
     findNearestPlaces: (coordinates, filter) => findNearestPlaces(database, coordinates, filter),
     findPlacesWithin: (coordinates, radiusKm, kinds) =>
       findPlacesWithin(database, coordinates, radiusKm, kinds),
+    findCellTownsWithin: (coordinates, radiusKm, cellSizeDeg) =>
+      findCellTownsWithin(database, coordinates, radiusKm, cellSizeDeg),
     listProvincialCapitals: () =>
       selectPlaces(database, 'WHERE is_provincial_capital ORDER BY population DESC', []),
     listLargestMunicipalities: (limit) =>
