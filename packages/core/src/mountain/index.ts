@@ -1,5 +1,4 @@
 export * from './getOuting';
-export * from './hourTotal';
 export { getPackingList, PACKING_ITEMS, type PackingItem } from './packingList';
 export { getWindLevel, type WindLevel } from './ridgeWind';
 export * from './timeline';

@@ -1,0 +1,4 @@
+export { FRESH_SNOW_PUSH_TIME, renderFreshSnowPush } from './freshSnow';
+export * from './renderSnowSentence';
+export { getSkiDayQuality, type SkiDay } from './skiDay';
+export { getSnowReport, type SnowReport } from './snowReport';
