@@ -7,6 +7,7 @@ import { createJobRunner, type JobRunner } from './jobs/jobRunner';
 import { createNotificationsFeature } from './notifications/notificationsFeature';
 import { createRainSoonFeature } from './notifications/rainSoon/rainSoonFeature';
 import { createRadarFeature } from './radar/radarFeature';
+import { createScheduledPushesFeature } from './scheduledPushes/scheduledPushesFeature';
 import { createSummariesFeature } from './summaries/summariesFeature';
 
 export interface Application {
@@ -27,8 +28,9 @@ function createFeatures(context: ServerContext): Feature[] {
     radar.radarService,
     forecast.forecastService,
   );
+  const scheduledPushes = createScheduledPushesFeature(context, notifications, forecast.forecastService);
   // `runJobsOnce` follows this order: sources, then the features that enqueue pushes, then delivery.
-  return [forecast, summaries, radar, rainSoon, notifications];
+  return [forecast, summaries, radar, rainSoon, scheduledPushes, notifications];
 }
 
 export function createApplication(context: ServerContext): Application {
