@@ -2,6 +2,7 @@ import type { Clock } from '@copriti/core/time';
 import type { ApiClient } from './api/apiClient';
 import type { Connectivity } from './connectivity/Connectivity';
 import type { SqlDatabase } from './database/SqlDatabase';
+import type { DateTimePicker } from './pickers/DateTimePicker';
 import type { PlaceCatalog } from './places/placeCatalog';
 import type { SettingsStore } from './settings/settingsStore';
 
@@ -11,6 +12,7 @@ export interface Services {
   clock: Clock;
   connectivity: Connectivity;
   database: SqlDatabase;
+  dateTimePicker: DateTimePicker;
   placeCatalog: PlaceCatalog;
   settingsStore: SettingsStore;
 }

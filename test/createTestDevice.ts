@@ -1,6 +1,7 @@
 import { getTestTime } from '@copriti/core/testing';
 import { type EpochMs, systemClock } from '@copriti/core/time';
 import { seedStorage } from '@/dev/seedStorage';
+import { textDateTimePicker } from '@/dev/textDateTimePicker';
 import type { Services } from '@/services/Services';
 import { migrateDatabase } from '@/services/database/migrateDatabase';
 import type { Settings } from '@/services/settings/settings';
@@ -38,6 +39,7 @@ export async function createTestDevice(options: TestDeviceOptions = {}) {
     api: network.api,
     clock: systemClock,
     connectivity: network.connectivity,
+    dateTimePicker: textDateTimePicker,
   } satisfies Services;
   return { services, network };
 }

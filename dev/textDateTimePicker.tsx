@@ -1,0 +1,18 @@
+import { TextField } from '@/components/TextField';
+import type { DateTimePicker, DateTimePickerProps } from '@/services/pickers/DateTimePicker';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+
+const VALUE_SCHEMAS = { date: z.iso.date(), time: z.iso.time({ precision: -1 }) };
+
+function TextPicker({ mode, value, minValue, maxValue, onChange }: DateTimePickerProps): ReactNode {
+  function handleChangeText(text: string): void {
+    const isInRange = text >= (minValue ?? text) && text <= (maxValue ?? text);
+    if (VALUE_SCHEMAS[mode].safeParse(text).success && isInRange) onChange(text);
+  }
+
+  return <TextField testID="date-time-picker" defaultValue={value} onChangeText={handleChangeText} />;
+}
+
+/** Stands in for the native pickers in the browser and in Jest. Like them, it reports valid values only. */
+export const textDateTimePicker: DateTimePicker = { isDialog: false, Picker: TextPicker };
