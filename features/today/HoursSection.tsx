@@ -1,10 +1,12 @@
 import { getUpcomingHours, type Hour } from '@copriti/core/forecast';
 import { getRomeClockTime } from '@copriti/core/time';
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { WeatherIcon } from '@/components/WeatherIcon';
 import { useNow } from '@/contexts/NowContext';
 import { useFormatters } from '@/contexts/useFormatters';
@@ -13,7 +15,13 @@ import { formatRainChance } from '../forecast/rainChance';
 
 const VISIBLE_HOUR_COUNT = 24;
 
-function HourColumn({ hour, isCurrent }: { hour: Hour; isCurrent: boolean }): ReactNode {
+interface HourColumnProps {
+  hour: Hour;
+  isCurrent: boolean;
+  onPress: () => void;
+}
+
+function HourColumn({ hour, isCurrent, onPress }: HourColumnProps): ReactNode {
   const { t } = useTranslation();
   const { formatSky, formatTemperature } = useFormatters();
   const time = getRomeClockTime(hour.time);
@@ -26,7 +34,7 @@ function HourColumn({ hour, isCurrent }: { hour: Hour; isCurrent: boolean }): Re
   });
 
   return (
-    <View accessible aria-label={label} style={styles.column}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.column}>
       <Text variant="caption" color="textSecondary">
         {isCurrent ? t('common.now') : time.slice(0, 2)}
       </Text>
@@ -35,16 +43,18 @@ function HourColumn({ hour, isCurrent }: { hour: Hour; isCurrent: boolean }): Re
       <Text variant="caption" color="rain">
         {formatRainChance(hour.precipProb)}
       </Text>
-    </View>
+    </Touchable>
   );
 }
 
-export function HoursSection({ hours }: { hours: readonly Hour[] }): ReactNode {
+export function HoursSection({ placeId, hours }: { placeId: string; hours: readonly Hour[] }): ReactNode {
   const { t } = useTranslation();
+  const router = useRouter();
+  const openHourly = (): void => router.push(`/place/${placeId}/hours`);
   const visibleHours = getUpcomingHours(hours, useNow()).slice(0, VISIBLE_HOUR_COUNT);
   return (
     <View style={styles.section}>
-      <SectionLabel label={t('today.hours.title')} />
+      <SectionLabel label={t('forecast.hourly.title')} onPress={openHourly} />
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -52,7 +62,7 @@ export function HoursSection({ hours }: { hours: readonly Hour[] }): ReactNode {
         contentContainerStyle={styles.columns}
       >
         {visibleHours.map((hour, index) => (
-          <HourColumn key={hour.time} hour={hour} isCurrent={index === 0} />
+          <HourColumn key={hour.time} hour={hour} isCurrent={index === 0} onPress={openHourly} />
         ))}
       </ScrollView>
     </View>

@@ -3,7 +3,7 @@ import { findDay, findHour } from '@copriti/core/forecast';
 import type { Place } from '@copriti/core/places';
 import { getRomeDate } from '@copriti/core/time';
 import type { ReactNode } from 'react';
-import { FailureState } from '@/components/FailureState';
+import { QueryPlaceholder } from '@/components/QueryPlaceholder';
 import { ScrollContent } from '@/components/ScrollContent';
 import { StaleDataNotice } from '@/components/StaleDataNotice';
 import { Text } from '@/components/Text';
@@ -29,15 +29,8 @@ export function TodayContent({ place }: { place: Place }): ReactNode {
   const day = forecast && findDay(forecast, getRomeDate(now));
   const advice = forecast && getAdvice({ placeId: place.id, forecast, now });
 
-  if (!hour || !day || !advice) {
-    // A forecast that has run out is of no more use than a failed request.
-    const failure = forecastQuery.failure ?? (forecast ? 'error' : null);
-    return (
-      <ScrollContent>
-        {failure ? <FailureState failure={failure} onRetry={forecastQuery.refresh} /> : <TodaySkeleton />}
-      </ScrollContent>
-    );
-  }
+  if (!hour || !day || !advice)
+    return <QueryPlaceholder query={forecastQuery} skeleton={<TodaySkeleton />} />;
 
   return (
     <ScrollContent isRefreshable>
@@ -48,8 +41,8 @@ export function TodayContent({ place }: { place: Place }): ReactNode {
       </Text>
       <AdviceCards advice={advice} />
       <DryWindowSection advice={advice} hours={forecast.hours} />
-      <HoursSection hours={forecast.hours} />
-      <WeekSection forecast={forecast} />
+      <HoursSection placeId={place.id} hours={forecast.hours} />
+      <WeekSection placeId={place.id} forecast={forecast} />
       <DayDetails hour={hour} day={day} />
       <ForecastFooter fetchedAt={forecast.fetchedAt} />
     </ScrollContent>
