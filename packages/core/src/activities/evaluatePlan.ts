@@ -1,0 +1,81 @@
+import { findMaxBy } from '../collections';
+import { findHourRuns } from '../forecast';
+import { type CalendarDate, listDates } from '../time';
+import { ACTIVITIES, type ActivityKey } from './activities';
+import { findBestHours } from './bestHours';
+import { scoreHour } from './scoreHour';
+import { getWindowHours } from './timeWindow';
+import {
+  type ActivityConditions,
+  type ActivityDay,
+  type ActivityVerdict,
+  type DateRange,
+  type FailureReason,
+  type PlanResult,
+  WEATHER_FAILURES,
+} from './types';
+
+const VERDICT_RANKS: Record<ActivityVerdict, number> = { no: 0, fair: 1, good: 2 };
+
+function getVerdict(passingHourCount: number, minDryHours: number): ActivityVerdict {
+  if (passingHourCount >= minDryHours) return 'good';
+  return passingHourCount >= Math.ceil(minDryHours / 2) ? 'fair' : 'no';
+}
+
+/** `null` when the forecast has no hour of the activity's window on `date`. */
+export function evaluateDay(
+  activityKey: ActivityKey,
+  date: CalendarDate,
+  conditions: ActivityConditions,
+): ActivityDay | null {
+  const rules = ACTIVITIES[activityKey];
+  const scoredHours = getWindowHours(rules, conditions.forecast, date).map((hour) =>
+    scoreHour(hour, rules, conditions),
+  );
+  if (scoredHours.length === 0) return null;
+
+  const passingHours = scoredHours.filter(({ failures }) => failures.length === 0).map(({ hour }) => hour);
+  const bestHours = findBestHours(
+    findHourRuns(passingHours, () => true),
+    rules,
+    date,
+  );
+  const verdict = getVerdict(bestHours?.hours.length ?? 0, rules.minDryHours);
+  return { date, verdict, bestHours: bestHours && verdict !== 'no' ? bestHours : null, scoredHours };
+}
+
+function findBestDay(days: readonly ActivityDay[]): ActivityDay | undefined {
+  return findMaxBy(days, (day) => VERDICT_RANKS[day.verdict]);
+}
+
+/** The rule that fails most hours, or `past` when the weather fails none. */
+function findMainFailure(days: readonly ActivityDay[]): FailureReason {
+  const failures = days.flatMap((day) => day.scoredHours).flatMap((scoredHour) => scoredHour.failures);
+  const mainFailure = findMaxBy(
+    WEATHER_FAILURES.filter((failure) => failures.includes(failure)),
+    (candidate) => failures.filter((failure) => failure === candidate).length,
+  );
+  return mainFailure ?? 'past';
+}
+
+/** `null` when the forecast covers no day of the range. */
+export function evaluatePlan(
+  activityKey: ActivityKey,
+  { fromDate, toDate }: DateRange,
+  conditions: ActivityConditions,
+): PlanResult | null {
+  const evaluateDates = (dates: CalendarDate[]): ActivityDay[] =>
+    dates.flatMap((date) => evaluateDay(activityKey, date, conditions) ?? []);
+
+  const days = evaluateDates(listDates(fromDate, toDate));
+  const bestDay = findBestDay(days);
+  if (!bestDay) return null;
+
+  const result = { activityKey, days, bestDay, reason: null, nextDate: null };
+  if (bestDay.verdict === 'good') return result;
+  if (bestDay.verdict === 'fair') return { ...result, reason: findMainFailure([bestDay]) };
+
+  const laterDates = conditions.forecast.days.map((day) => day.date).filter((date) => date > toDate);
+  const nextDay = findBestDay(evaluateDates(laterDates).filter((day) => day.verdict !== 'no'));
+  return { ...result, reason: findMainFailure(days), nextDate: nextDay?.date ?? null };
+}

@@ -1,0 +1,74 @@
+import type { Hour } from '../forecast';
+import { createForecast, createPlace } from '../testing';
+import { addDays, getRomeInstant, listDates } from '../time';
+import { suggestActivity } from '.';
+
+const RIMINI = createPlace({ lat: 44.06, lon: 12.57, elevationM: 5 });
+const LIVIGNO = createPlace({ lat: 46.54, lon: 10.14, elevationM: 1816 });
+const WARM = { tempC: 27 };
+const SNOWY = { tempC: -2, snowDepthM: 0.8 };
+
+/** The suggestion on each of 14 consecutive days with the same weather. */
+function listSuggestions({
+  place = createPlace(),
+  firstDate = '2027-04-12',
+  clockTime = '08:00',
+  weather = {} as Partial<Hour>,
+}) {
+  return listDates(firstDate, addDays(firstDate, 13)).map((date) => {
+    const forecast = createForecast({ date, overrideHour: () => weather });
+    return suggestActivity(place, date, { forecast, now: getRomeInstant(date, clockTime) })?.activityKey;
+  });
+}
+
+it('suggests the beach on the coast in July', () => {
+  expect(listSuggestions({ place: RIMINI, firstDate: '2027-07-05', weather: WARM })).toContain('beach');
+});
+
+it('suggests no beach inland', () => {
+  expect(listSuggestions({ firstDate: '2027-07-05', weather: WARM })).not.toContain('beach');
+});
+
+it('suggests no beach in a warm March', () => {
+  expect(listSuggestions({ place: RIMINI, firstDate: '2027-03-01', weather: WARM })).not.toContain('beach');
+});
+
+it('suggests skiing in a high village with snow', () => {
+  expect(listSuggestions({ place: LIVIGNO, firstDate: '2027-01-04', weather: SNOWY })).toContain('skiing');
+});
+
+it('suggests no skiing in a snowy lowland town', () => {
+  expect(listSuggestions({ firstDate: '2027-01-04', weather: SNOWY })).not.toContain('skiing');
+});
+
+it.each(['stargazing', 'sunset'])('does not suggest %s at 08:00', (activityKey) => {
+  expect(listSuggestions({})).not.toContain(activityKey);
+});
+
+it('suggests stargazing at 20:30', () => {
+  expect(listSuggestions({ clockTime: '20:30' })).toContain('stargazing');
+});
+
+it('suggests a different activity each day in constant weather', () => {
+  const suggestions = listSuggestions({});
+  expect(suggestions.filter((activityKey, index) => activityKey === suggestions[index - 1])).toEqual([]);
+});
+
+it('suggests outings on a sunny weekend only', () => {
+  const isOuting = listSuggestions({}).map(
+    (activityKey) => activityKey === 'dayTrip' || activityKey === 'picnic',
+  );
+  expect(isOuting.slice(0, 7)).toEqual([false, false, false, false, false, true, true]);
+});
+
+it('suggests no day trip under an overcast sky', () => {
+  expect(listSuggestions({ weather: { cloudPct: 95 } })).not.toContain('dayTrip');
+});
+
+it('suggests nothing when no verdict is good', () => {
+  expect(listSuggestions({ weather: { precipProb: 90 } }).filter(Boolean)).toEqual([]);
+});
+
+it('suggests nothing for a mountain site', () => {
+  expect(listSuggestions({ place: createPlace({ kind: 'peak' }) }).filter(Boolean)).toEqual([]);
+});

@@ -1,0 +1,65 @@
+import type { AlertPeriod } from '../alerts';
+import type { Forecast, Hour, HourRun } from '../forecast';
+import type { ImminentRain } from '../nowcast';
+import type { CalendarDate, EpochMs } from '../time';
+import type { ActivityKey } from './activities';
+
+export type ActivityVerdict = 'good' | 'fair' | 'no';
+
+/** When two rules fail equally often, the earlier one is the reason. */
+export const WEATHER_FAILURES = [
+  'alert',
+  'noSnow',
+  'unknownSnow',
+  'storm',
+  'snowfall',
+  'rain',
+  'wind',
+  'fog',
+  'cold',
+  'heat',
+  'cloud',
+] as const;
+export type WeatherFailure = (typeof WEATHER_FAILURES)[number];
+
+export type FailureReason = WeatherFailure | 'past';
+
+export interface ActivityConditions {
+  forecast: Forecast;
+  now: EpochMs;
+  alerts?: readonly AlertPeriod[];
+  imminentRain?: ImminentRain | null;
+}
+
+/** Both dates are inclusive. */
+export interface DateRange {
+  fromDate: CalendarDate;
+  toDate: CalendarDate;
+}
+
+export interface ScoredHour {
+  hour: Hour;
+  /** Empty when the hour passes. */
+  failures: FailureReason[];
+}
+
+export interface ActivityDay {
+  date: CalendarDate;
+  verdict: ActivityVerdict;
+  /** `null` when `verdict` is `no`. */
+  bestHours: HourRun | null;
+  /** The hours of the activity's time window. */
+  scoredHours: ScoredHour[];
+}
+
+export interface PlanResult {
+  activityKey: ActivityKey;
+  /** The days of the range that the forecast covers. */
+  days: ActivityDay[];
+  /** The earliest of `days` with the best verdict. Its verdict is the plan's. */
+  bestDay: ActivityDay;
+  /** Why the verdict is not `good`; `null` when it is. */
+  reason: FailureReason | null;
+  /** After a `no`: the earliest good day after the range, else the earliest fair one. */
+  nextDate: CalendarDate | null;
+}
