@@ -1,14 +1,13 @@
-import type { Advice } from '@copriti/core/advice';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/theme';
 import { ClothingCard } from './ClothingCard';
-import { UmbrellaCard } from './UmbrellaCard';
+import { UmbrellaCard, type UmbrellaCardProps } from './UmbrellaCard';
 
-export function AdviceCards({ advice }: { advice: Advice }): ReactNode {
+export function AdviceCards({ advice, imminentRain }: UmbrellaCardProps): ReactNode {
   return (
     <View style={styles.cards}>
-      <UmbrellaCard advice={advice} />
+      <UmbrellaCard advice={advice} imminentRain={imminentRain} />
       <ClothingCard advice={advice} />
     </View>
   );

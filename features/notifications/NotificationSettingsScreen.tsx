@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
+import { SPACING } from '@/theme';
+import { PermissionNotice } from './PermissionNotice';
+import { RainSoonToggle } from './RainSoonToggle';
+import { SamplePush } from './SamplePush';
+
+export function NotificationSettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('notifications.title')} hasBackButton>
+      <ScrollContent>
+        <PermissionNotice />
+        <View style={styles.toggles}>
+          <RainSoonToggle />
+        </View>
+        <SamplePush />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggles: { flexGrow: 1, gap: SPACING.xxl, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,14 @@
+import { PUSH_KINDS, type PushData } from '@copriti/core/notifications';
+import { z } from 'zod';
+
+const pushDataSchema = z.object({
+  kind: z.enum(PUSH_KINDS),
+  // It becomes a segment of a route.
+  placeId: z.string().regex(/^[\w-]+$/),
+  date: z.iso.date().optional(),
+});
+
+/** `undefined` for a local notification, a kind that this version does not know, or malformed data. */
+export function parsePushData(value: unknown): PushData | undefined {
+  return pushDataSchema.safeParse(value).data;
+}
