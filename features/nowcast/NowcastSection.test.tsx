@@ -1,0 +1,91 @@
+import { type Nowcast, NOWCAST_STEP_COUNT, NOWCAST_STEP_MS } from '@copriti/core/nowcast';
+import { createForecast, getTestTime } from '@copriti/core/testing';
+import { MINUTE_MS, toIsoInstant } from '@copriti/core/time';
+import { act, screen } from '@testing-library/react-native';
+import { advanceTime, renderApp } from '@/test/renderApp';
+
+/** Today with rain from `startMinute` until `endMinute`, counted from `now`. */
+async function renderRain({
+  startMinute = 20,
+  endMinute = 75,
+  source = 'radar' as Nowcast['source'],
+  now = getTestTime('08:00'),
+  tempC = 15,
+} = {}) {
+  const steps = Array.from({ length: NOWCAST_STEP_COUNT + 1 }, (_, index) => ({
+    time: toIsoInstant(now + index * NOWCAST_STEP_MS),
+    rateMmH: index * 5 >= startMinute && index * 5 < endMinute ? 3 : 0,
+  }));
+  const observedAt = toIsoInstant(now - 10 * MINUTE_MS);
+  const device = await renderApp({
+    now,
+    routes: {
+      'GET /forecast': () => createForecast({ fetchedAt: now, overrideHour: () => ({ tempC }) }),
+      'GET /nowcast': () => ({ source, observedAt, isRaining: false, rainStartsAt: null, steps }),
+    },
+  });
+  await screen.findByTestId('advice-sentence');
+  return device;
+}
+
+it('describes the same rain in the sentence, the chart and the umbrella card', async () => {
+  await renderRain();
+  expect(screen.getByTestId('advice-sentence')).toHaveTextContent(/twenty minutes/i);
+  expect(screen.getByLabelText('Umbrella: Yes, in 20 minutes')).toBeVisible();
+  expect(
+    screen.getByLabelText(
+      'Next two hours · radar at 07:50. Rain from 08:20 to about 09:15, moderate intensity',
+    ),
+  ).toBeVisible();
+});
+
+it('counts down as time passes', async () => {
+  await renderRain();
+  await advanceTime(19 * MINUTE_MS);
+  expect(screen.getByLabelText('Umbrella: Yes, in 1 minute')).toBeVisible();
+});
+
+it('says when the current rain ends', async () => {
+  await renderRain({ startMinute: 0, endMinute: 25 });
+  expect(screen.getByText('Rain until about 08:25')).toBeVisible();
+  expect(screen.getByLabelText('Umbrella: Yes, right now')).toBeVisible();
+});
+
+it('gives no end for rain that outlasts the nowcast', async () => {
+  await renderRain({ startMinute: 90, endMinute: Infinity });
+  expect(screen.getByText('Rain from 09:30 onwards')).toBeVisible();
+});
+
+it('says snow below freezing', async () => {
+  await renderRain({ tempC: -2 });
+  expect(screen.getByText('Snow from 08:20 to about 09:15')).toBeVisible();
+});
+
+it('shows no chart when the two hours are dry', async () => {
+  await renderRain({ startMinute: Infinity });
+  expect(screen.queryByLabelText(/^Next two hours/)).toBeNull();
+});
+
+it('hides a dry window that the radar could contradict', async () => {
+  await renderRain();
+  expect(screen.queryByLabelText(/^To go out and stay dry/)).toBeNull();
+});
+
+it('names the forecast as the source and gives no minute count without radar', async () => {
+  await renderRain({ source: 'model' });
+  expect(screen.getByText('Next two hours · forecast, no radar')).toBeVisible();
+  expect(screen.queryByText(/minutes/)).toBeNull();
+});
+
+it('does not title the umbrella card "tomorrow" for imminent rain at night', async () => {
+  await renderRain({ now: getTestTime('22:30') });
+  expect(screen.getByLabelText('Umbrella: Yes, in 20 minutes')).toBeVisible();
+});
+
+it('drops a nowcast that could not be refreshed for over 15 minutes', async () => {
+  const { network } = await renderRain();
+  act(() => network.setOnline(false));
+  await advanceTime(16 * MINUTE_MS);
+  expect(screen.queryByLabelText(/^Next two hours/)).toBeNull();
+  expect(screen.getByLabelText(/^Umbrella: No/)).toBeVisible();
+});
