@@ -2,11 +2,14 @@ import type { Services } from '@/services/Services';
 import { createApiClient } from '@/services/api/apiClient';
 import type { DeviceAdapters } from '@/services/createDeviceAdapters';
 import { openDeviceStorage } from '@/services/openDeviceStorage';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { createBrowserAdapters } from './browser/createBrowserAdapters';
 import { getDevOptions } from './devOptions';
 import { joinScenario } from './joinScenario';
+import { createFakePushGateway } from './push/createFakePushGateway';
+import { pollRelayPushes } from './push/pollRelayPushes';
 import { seedStorage } from './seedStorage';
 
 /** The dev server runs beside Metro, so Metro's host reaches it from a phone on the same network too. */
@@ -22,12 +25,16 @@ async function createAdapters(): Promise<DeviceAdapters> {
 }
 
 export async function createDevServices(): Promise<Services> {
-  const { apiUrl = getDevServerUrl(), seed } = getDevOptions();
+  const { apiUrl = getDevServerUrl(), pushPermission, seed } = getDevOptions();
   const storage = await openDeviceStorage();
   const clock = await joinScenario(apiUrl, storage.database);
   if (seed) await seedStorage(storage, seed, clock.getTime());
   // Lets the screenshot run change the language without leaving the screen.
   globalThis.copritiDevSettingsStore = storage.settingsStore;
 
-  return { ...storage, ...(await createAdapters()), api: createApiClient(apiUrl, fetch), clock };
+  const api = createApiClient(apiUrl, fetch);
+  const pushGateway = createFakePushGateway(api, AsyncStorage, pushPermission);
+  pollRelayPushes(apiUrl, pushGateway.firePush);
+
+  return { ...storage, ...(await createAdapters()), api, clock, pushGateway };
 }

@@ -1,9 +1,11 @@
+import type { PushPermission } from '@/services/push/PushGateway';
 import type { Settings } from '@/services/settings/settings';
 import type { SettingsStore } from '@/services/settings/settingsStore';
 
 /** What an end-to-end test sets before the app loads. */
 export interface DevOptions {
   apiUrl?: string;
+  pushPermission?: PushPermission;
   /** Skips onboarding on the first launch. */
   seed?: { placeIds: string[]; settings: Partial<Settings> };
 }

@@ -4,6 +4,7 @@ import type { Connectivity } from './connectivity/Connectivity';
 import type { SqlDatabase } from './database/SqlDatabase';
 import type { DateTimePicker } from './pickers/DateTimePicker';
 import type { PlaceCatalog } from './places/placeCatalog';
+import type { PushGateway } from './push/PushGateway';
 import type { SettingsStore } from './settings/settingsStore';
 
 /** Everything outside React that screens depend on. An entry point or a test constructs it. */
@@ -14,5 +15,6 @@ export interface Services {
   database: SqlDatabase;
   dateTimePicker: DateTimePicker;
   placeCatalog: PlaceCatalog;
+  pushGateway: PushGateway;
   settingsStore: SettingsStore;
 }

@@ -4,7 +4,7 @@ import type { DeviceStorage } from './openDeviceStorage';
 import { deviceDateTimePicker } from './pickers/deviceDateTimePicker';
 
 /** The services that need a phone. */
-export type DeviceAdapters = Omit<Services, keyof DeviceStorage | 'api' | 'clock'>;
+export type DeviceAdapters = Omit<Services, keyof DeviceStorage | 'api' | 'clock' | 'pushGateway'>;
 
 export function createDeviceAdapters(): DeviceAdapters {
   return {

@@ -3,15 +3,18 @@ import type { Services } from './Services';
 import { createApiClient } from './api/apiClient';
 import { createDeviceAdapters } from './createDeviceAdapters';
 import { openDeviceStorage } from './openDeviceStorage';
+import { createDevicePushGateway } from './push/devicePushGateway';
 
 export async function createDeviceServices(): Promise<Services> {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the app was bundled');
 
+  const api = createApiClient(apiUrl, fetch);
   return {
     ...(await openDeviceStorage()),
     ...createDeviceAdapters(),
-    api: createApiClient(apiUrl, fetch),
+    api,
     clock: systemClock,
+    pushGateway: createDevicePushGateway(api),
   };
 }

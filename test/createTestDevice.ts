@@ -1,9 +1,11 @@
 import { getTestTime } from '@copriti/core/testing';
 import { type EpochMs, systemClock } from '@copriti/core/time';
+import { createFakePushGateway } from '@/dev/push/createFakePushGateway';
 import { seedStorage } from '@/dev/seedStorage';
 import { textDateTimePicker } from '@/dev/textDateTimePicker';
 import type { Services } from '@/services/Services';
 import { migrateDatabase } from '@/services/database/migrateDatabase';
+import type { PushPermission } from '@/services/push/PushGateway';
 import type { Settings } from '@/services/settings/settings';
 import { openSettingsStore } from '@/services/settings/settingsStore';
 import { createFakeNetwork, type RouteHandlers } from './createFakeNetwork';
@@ -15,6 +17,7 @@ import { PLACE_IDS } from './placeIds';
 export interface TestDeviceOptions {
   now?: EpochMs;
   placeIds?: string[];
+  pushPermission?: PushPermission;
   settings?: Partial<Settings>;
   routes?: RouteHandlers;
 }
@@ -40,6 +43,7 @@ export async function createTestDevice(options: TestDeviceOptions = {}) {
     clock: systemClock,
     connectivity: network.connectivity,
     dateTimePicker: textDateTimePicker,
+    pushGateway: createFakePushGateway(network.api, createMemoryStorage(), options.pushPermission),
   } satisfies Services;
   return { services, network };
 }

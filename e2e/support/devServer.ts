@@ -33,6 +33,7 @@ export async function startDevServer() {
     runJobs: () => postControl('jobs'),
     listRequestUrls: async (standInName: string): Promise<string[]> =>
       (await fetch(`${url}/dev/requests/${standInName}`)).json(),
+    listPushes: async (): Promise<unknown[]> => (await fetch(`${url}/dev/pushes`)).json(),
     async stop() {
       child.disconnect();
       await exitPromise;

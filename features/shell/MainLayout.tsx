@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
+import { PushReceiver } from '../notifications/PushReceiver';
 import { ScreenStack } from './ScreenStack';
 
 /** Everything after onboarding. Hooks that must run whichever screen is open belong here. */
 export function MainLayout(): ReactNode {
-  return <ScreenStack />;
+  return (
+    <>
+      <ScreenStack />
+      <PushReceiver />
+    </>
+  );
 }

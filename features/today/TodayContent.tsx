@@ -11,6 +11,8 @@ import { useNow } from '@/contexts/NowContext';
 import { useSettings } from '@/contexts/useSettings';
 import { ForecastFooter } from '../forecast/ForecastFooter';
 import { useForecast } from '../forecast/useForecast';
+import { NowcastSection } from '../nowcast/NowcastSection';
+import { useRainOutlook } from '../nowcast/useRainOutlook';
 import { AdviceCards } from './AdviceCards';
 import { CurrentConditions } from './CurrentConditions';
 import { DayDetails } from './DayDetails';
@@ -23,15 +25,19 @@ export function TodayContent({ place }: { place: Place }): ReactNode {
   const settings = useSettings();
   const now = useNow();
   const forecastQuery = useForecast(place);
+  const rainOutlook = useRainOutlook(place);
 
   const forecast = forecastQuery.entry?.data;
   const hour = forecast && findHour(forecast.hours, now);
   const day = forecast && findDay(forecast, getRomeDate(now));
-  const advice = forecast && getAdvice({ placeId: place.id, forecast, now });
+  const imminentRain = rainOutlook?.imminentRain;
+  const advice = forecast && getAdvice({ placeId: place.id, forecast, now, imminentRain });
 
   if (!hour || !day || !advice)
     return <QueryPlaceholder query={forecastQuery} skeleton={<TodaySkeleton />} />;
 
+  // The dry window comes from hourly models, so it could include the rain that the radar shows.
+  const isDryWindowReliable = advice.isForTomorrow || rainOutlook?.source !== 'radar';
   return (
     <ScrollContent isRefreshable>
       <StaleDataNotice query={forecastQuery} />
@@ -39,8 +45,9 @@ export function TodayContent({ place }: { place: Place }): ReactNode {
       <Text testID="advice-sentence" variant="headline">
         {renderAdviceSentence(advice, settings)}
       </Text>
-      <AdviceCards advice={advice} />
-      <DryWindowSection advice={advice} hours={forecast.hours} />
+      {rainOutlook && <NowcastSection outlook={rainOutlook} hours={forecast.hours} />}
+      <AdviceCards advice={advice} imminentRain={imminentRain} />
+      {isDryWindowReliable && <DryWindowSection advice={advice} hours={forecast.hours} />}
       <HoursSection placeId={place.id} hours={forecast.hours} />
       <WeekSection placeId={place.id} forecast={forecast} />
       <DayDetails hour={hour} day={day} />

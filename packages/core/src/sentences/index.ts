@@ -1,3 +1,4 @@
 export * from './renderSentence';
+export * from './townPhrase';
 export * from './types';
 export * from './variantIndex';

@@ -13,7 +13,10 @@ const NOWCAST_RANGE_MS = NOWCAST_STEP_COUNT * NOWCAST_STEP_MS;
 export type PrecipitationKind = 'storm' | 'snow' | 'heavyRain' | 'rain';
 
 /** The radar does not report the kind, so it comes from the forecast for `hour`. */
-export function getPrecipitationKind({ intensity }: ImminentRain, hour: Hour | undefined): PrecipitationKind {
+export function getPrecipitationKind(
+  { intensity }: Pick<ImminentRain, 'intensity'>,
+  hour: Hour | undefined,
+): PrecipitationKind {
   if (hour && isStormHour(hour)) return 'storm';
   if (hour && (isSnowHour(hour) || (hour.precipMm === 0 && hour.tempC <= SNOW_MAX_TEMP_C))) return 'snow';
   return intensity === 'heavy' ? 'heavyRain' : 'rain';
