@@ -1,0 +1,2 @@
+export * from './frameAge';
+export * from './palette';
