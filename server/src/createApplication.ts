@@ -8,6 +8,7 @@ import { createNotificationsFeature } from './notifications/notificationsFeature
 import { createRainSoonFeature } from './notifications/rainSoon/rainSoonFeature';
 import { createRadarFeature } from './radar/radarFeature';
 import { createScheduledPushesFeature } from './scheduledPushes/scheduledPushesFeature';
+import { createRadarFramesFeature } from './radarFrames/radarFramesFeature';
 import { createSummariesFeature } from './summaries/summariesFeature';
 
 export interface Application {
@@ -21,6 +22,7 @@ function createFeatures(context: ServerContext): Feature[] {
   const forecast = createForecastFeature(context);
   const summaries = createSummariesFeature(context, forecast.modelSource);
   const radar = createRadarFeature(context, forecast.forecastService);
+  const radarFrames = createRadarFramesFeature(context, radar.radarService);
   const notifications = createNotificationsFeature(context);
   const rainSoon = createRainSoonFeature(
     context,
@@ -30,7 +32,7 @@ function createFeatures(context: ServerContext): Feature[] {
   );
   const scheduledPushes = createScheduledPushesFeature(context, notifications, forecast.forecastService);
   // `runJobsOnce` follows this order: sources, then the features that enqueue pushes, then delivery.
-  return [forecast, summaries, radar, rainSoon, scheduledPushes, notifications];
+  return [forecast, summaries, radar, rainSoon, scheduledPushes, notifications, radarFrames];
 }
 
 export function createApplication(context: ServerContext): Application {

@@ -3,6 +3,7 @@ import { forecastPaths } from './forecast/forecastRoutes';
 import { healthPaths } from './health/healthRoutes';
 import { subscriptionPaths } from './notifications/subscriptions/subscriptionRoutes';
 import { nowcastPaths } from './radar/nowcastRoutes';
+import { radarFramePaths } from './radarFrames/frameRoutes';
 import { summaryPaths } from './summaries/summaryRoutes';
 
 export function createOpenApiDocument(): object {
@@ -13,6 +14,7 @@ export function createOpenApiDocument(): object {
       ...forecastPaths,
       ...summaryPaths,
       ...nowcastPaths,
+      ...radarFramePaths,
       ...subscriptionPaths,
       ...healthPaths,
     },

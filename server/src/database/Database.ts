@@ -1,4 +1,5 @@
 import type { ForecastTables } from '../forecast/tables';
 import type { NotificationTables } from '../notifications/tables';
+import type { RadarFrameTables } from '../radarFrames/tables';
 
-export type Database = ForecastTables & NotificationTables;
+export type Database = ForecastTables & NotificationTables & RadarFrameTables;

@@ -31,10 +31,13 @@ export function projectToGrid({ lat, lon }: Coordinates): GridPosition {
 }
 
 /** The index into a frame's `ratesMmH`; -1 outside the grid. */
-export function getPixelIndex(coordinates: Coordinates): number {
-  const { column, row } = projectToGrid(coordinates);
+export function toPixelIndex({ column, row }: GridPosition): number {
   const isInside = column >= 0 && column < RADAR_GRID.width && row >= 0 && row < RADAR_GRID.height;
   return isInside ? Math.floor(row) * RADAR_GRID.width + Math.floor(column) : -1;
+}
+
+export function getPixelIndex(coordinates: Coordinates): number {
+  return toPixelIndex(projectToGrid(coordinates));
 }
 
 /** Rounds first, so that the chart and the push read one pixel whether or not the client rounded. */

@@ -8,7 +8,7 @@ import type { RadarFrame } from './extrapolation/types';
 
 const HISTORY_MS = HOUR_MS;
 /** The newest frame is usually two steps old, and the nowcast is counted from now. */
-const FORECAST_STEP_COUNT = NOWCAST_STEP_COUNT + 2;
+export const FORECAST_STEP_COUNT = NOWCAST_STEP_COUNT + 2;
 
 export interface RadarSnapshot {
   /** The time of the newest observed frame. */

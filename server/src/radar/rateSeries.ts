@@ -1,9 +1,9 @@
 import { findHour, type Forecast, getHoursBetween } from '@copriti/core/forecast';
 import { NOWCAST_STEP_COUNT, NOWCAST_STEP_MS, type RateSeries } from '@copriti/core/nowcast';
-import { type EpochMs, floorInstant, HOUR_MS, MINUTE_MS } from '@copriti/core/time';
+import { isRadarStale } from '@copriti/core/radar';
+import { type EpochMs, floorInstant, HOUR_MS } from '@copriti/core/time';
 import type { RadarSnapshot } from './radarService';
 
-const MAX_FRAME_AGE_MS = 20 * MINUTE_MS;
 const SERIES_DURATION_MS = NOWCAST_STEP_COUNT * NOWCAST_STEP_MS;
 
 /** The step in progress at `now` and those of the next two hours. */
@@ -22,7 +22,7 @@ export function getRadarSeries(
   pixelIndex: number,
   now: EpochMs,
 ): RateSeries | null {
-  if (!snapshot?.forecastFrames.length || now - snapshot.observedAt > MAX_FRAME_AGE_MS) return null;
+  if (!snapshot?.forecastFrames.length || isRadarStale(snapshot.observedAt, now)) return null;
   const observedRate = snapshot.observedFrames.at(-1)?.ratesMmH[pixelIndex] ?? NaN;
   if (Number.isNaN(observedRate)) return null;
 
