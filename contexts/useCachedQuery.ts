@@ -1,6 +1,7 @@
 import { isCacheExpired } from '@copriti/core/forecast';
 import { SECOND_MS } from '@copriti/core/time';
-import { useQuery } from '@tanstack/react-query';
+import { useQueries, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import type { Services } from '@/services/Services';
 import {
   type CachedResource,
   type CacheEntry,
@@ -23,34 +24,64 @@ export interface CachedQuery<Data> {
   refresh: () => Promise<unknown>;
 }
 
-/** Shows the stored data without waiting for the network, and keeps it current while the screen is open. */
-export function useCachedQuery<Data>(resource: CachedResource<Data>): CachedQuery<Data> {
-  const services = useServices();
-  const now = useNow();
-  const isOnline = useIsOnline();
+type EntryQuery<Data> = UseQueryResult<CacheEntry<Data> | null>;
+type EntryQueryOptions<Data> = UseQueryOptions<CacheEntry<Data> | null>;
 
-  const storedQuery = useQuery({
-    queryKey: ['stored', resource.cacheKey],
-    queryFn: () => readCacheEntry(services, resource),
-  });
-  const remoteQuery = useQuery({
+function getStoredOptions<Data>(services: Services, resource: CachedResource<Data>): EntryQueryOptions<Data> {
+  return { queryKey: ['stored', resource.cacheKey], queryFn: () => readCacheEntry(services, resource) };
+}
+
+function getRemoteOptions<Data>(services: Services, resource: CachedResource<Data>): EntryQueryOptions<Data> {
+  return {
     queryKey: ['remote', resource.cacheKey],
     queryFn: () => refreshCacheEntry(services, resource),
     staleTime: resource.staleTimeMs,
     refetchInterval: ({ state }) =>
       state.status === 'error' ? ERROR_RETRY_INTERVAL_MS : resource.staleTimeMs,
-  });
-
-  function getFailure(): QueryFailure | null {
-    if (storedQuery.isPending) return null;
-    if (!isOnline) return 'offline';
-    return remoteQuery.isError ? 'error' : null;
-  }
-
-  const entry = remoteQuery.data ?? storedQuery.data;
-  return {
-    entry: entry && !isCacheExpired(entry.fetchedAt, now) ? entry : null,
-    failure: getFailure(),
-    refresh: () => remoteQuery.refetch(),
   };
+}
+
+function useMergeQueries<Data>(): (stored: EntryQuery<Data>, remote: EntryQuery<Data>) => CachedQuery<Data> {
+  const now = useNow();
+  const isOnline = useIsOnline();
+
+  return (storedQuery, remoteQuery) => {
+    function getFailure(): QueryFailure | null {
+      if (storedQuery.isPending) return null;
+      if (!isOnline) return 'offline';
+      return remoteQuery.isError ? 'error' : null;
+    }
+
+    const entry = remoteQuery.data ?? storedQuery.data;
+    return {
+      entry: entry && !isCacheExpired(entry.fetchedAt, now) ? entry : null,
+      failure: getFailure(),
+      refresh: () => remoteQuery.refetch(),
+    };
+  };
+}
+
+/** Shows the stored data without waiting for the network, and keeps it current while the screen is open. */
+export function useCachedQuery<Data>(resource: CachedResource<Data>): CachedQuery<Data> {
+  const services = useServices();
+  const mergeQueries = useMergeQueries<Data>();
+  const storedQuery = useQuery(getStoredOptions(services, resource));
+  const remoteQuery = useQuery(getRemoteOptions(services, resource));
+  return mergeQueries(storedQuery, remoteQuery);
+}
+
+/** `useCachedQuery` for each of `resources`, in the same order. */
+export function useCachedQueries<Data>(resources: readonly CachedResource<Data>[]): CachedQuery<Data>[] {
+  const services = useServices();
+  const mergeQueries = useMergeQueries<Data>();
+  const storedQueries = useQueries({
+    queries: resources.map((resource) => getStoredOptions(services, resource)),
+  });
+  const remoteQueries = useQueries({
+    queries: resources.map((resource) => getRemoteOptions(services, resource)),
+  });
+  return remoteQueries.flatMap((remoteQuery, index) => {
+    const storedQuery = storedQueries[index];
+    return storedQuery ? mergeQueries(storedQuery, remoteQuery) : [];
+  });
 }

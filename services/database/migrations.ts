@@ -18,4 +18,10 @@ export const MIGRATIONS: readonly string[] = [
      fetched_at TEXT NOT NULL,
      body TEXT NOT NULL
    );`,
+  `CREATE TABLE packed_items (
+     place_id TEXT NOT NULL,
+     date TEXT NOT NULL,
+     item TEXT NOT NULL,
+     PRIMARY KEY (place_id, date, item)
+   );`,
 ];

@@ -28,7 +28,7 @@ export function getUpcomingHours(hours: readonly Hour[], now: EpochMs): Hour[] {
 }
 
 /** The hour that contains `time`. */
-export function findHour(hours: readonly Hour[], time: EpochMs): Hour | undefined {
+export function findHour<T extends Pick<Hour, 'time'>>(hours: readonly T[], time: EpochMs): T | undefined {
   const start = floorInstant(time, HOUR_MS);
   return hours.find((hour) => toEpochMs(hour.time) === start);
 }
