@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { SPACING } from '@/theme';
+import { MorningTipToggle } from '../morningTip/MorningTipToggle';
 import { PermissionNotice } from './PermissionNotice';
 import { RainSoonToggle } from './RainSoonToggle';
 import { SamplePush } from './SamplePush';
@@ -16,6 +17,7 @@ export function NotificationSettingsScreen(): ReactNode {
         <PermissionNotice />
         <View style={styles.toggles}>
           <RainSoonToggle />
+          <MorningTipToggle />
         </View>
         <SamplePush />
       </ScrollContent>
