@@ -1,5 +1,5 @@
 import { NOWCAST_STEP_COUNT, NOWCAST_STEP_MS } from '@copriti/core/nowcast';
-import { type EpochMs, floorInstant, HOUR_MS, toIsoInstant } from '@copriti/core/time';
+import { type EpochMs, floorInstant, HOUR_MS, SECOND_MS, toIsoInstant } from '@copriti/core/time';
 import pLimit from 'p-limit';
 import type { ServerContext } from '../feature';
 import type { NowcastTask } from '../workers/nowcast';
@@ -7,6 +7,8 @@ import { fetchNewestProductTime, fetchProductFile } from './dpc/dpcClient';
 import type { RadarFrame } from './extrapolation/types';
 
 const HISTORY_MS = HOUR_MS;
+/** Keeps a slow upstream from delaying the newest frames. Older ones wait for the next refresh. */
+const MAX_LOAD_DURATION_MS = 30 * SECOND_MS;
 /** The newest frame is usually two steps old, and the nowcast is counted from now. */
 export const FORECAST_STEP_COUNT = NOWCAST_STEP_COUNT + 2;
 
@@ -49,10 +51,12 @@ export function createRadarService(
   }
 
   async function loadHistory(endTime: EpochMs, loadedFrames: RadarFrame[]): Promise<RadarFrame[]> {
+    const deadline = clock.getTime() + MAX_LOAD_DURATION_MS;
     const frames: RadarFrame[] = [];
-    for (let time = endTime - HISTORY_MS; time <= endTime; time += NOWCAST_STEP_MS) {
+    for (let time = endTime; time >= endTime - HISTORY_MS; time -= NOWCAST_STEP_MS) {
       const loadedFrame = loadedFrames.find((frame) => frame.time === time);
-      frames.push(...(loadedFrame ? [loadedFrame] : await loadFrame(time)));
+      if (loadedFrame) frames.unshift(loadedFrame);
+      else if (clock.getTime() < deadline) frames.unshift(...(await loadFrame(time)));
     }
     return frames;
   }

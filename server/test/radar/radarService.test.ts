@@ -8,7 +8,7 @@ import { getProductKey } from '../../src/radar/dpc/dpcClient';
 import { createRadarService } from '../../src/radar/radarService';
 import type { NowcastTask } from '../../src/workers/nowcast';
 
-type FrameFault = 'missing' | 'corrupt' | 'wrongKey';
+type FrameFault = 'missing' | 'corrupt' | 'wrongKey' | 'slow';
 
 function getTime(clockTime: string) {
   return getRomeInstant('2027-04-15', clockTime);
@@ -25,6 +25,7 @@ async function startService(faults: Record<string, FrameFault> = {}) {
       })
       .post('/downloadProduct', express.json(), ({ body, host }, response) => {
         const fault = state.faults[getRomeClockTime(body.productDate)];
+        if (fault === 'slow') state.now = '08:01';
         const key = getProductKey(fault === 'wrongKey' ? 0 : body.productDate);
         response
           .status(fault === 'missing' ? 404 : 200)
@@ -93,6 +94,11 @@ it.each(['missing', 'corrupt', 'wrongKey'] as const)(
     expect(listFrameTimes()?.slice(-2)).toEqual(['07:45', '07:50']);
   },
 );
+
+it('publishes the newest frames when loading is slow', async () => {
+  const { listFrameTimes } = await startService({ '07:45': 'slow' });
+  expect(listFrameTimes()).toEqual(['07:45', '07:50']);
+});
 
 it('never steps backwards', async () => {
   const { refreshWith, listFrameTimes } = await startService();
