@@ -143,3 +143,13 @@ it('keeps no push of an erased subscription', async () => {
   await enqueuePush({ deduplicationKey: 'after' });
   expect(await database.selectFrom('pushOutbox').select('id').execute()).toEqual([]);
 });
+
+it('drops an unsent push whose kind is turned off', async () => {
+  const { enqueuePush, client, runJobs, listPushes } = await startServer();
+  for (const kind of ['alert', 'morningTip'] as const) {
+    await enqueuePush({ deduplicationKey: kind, data: { kind, placeId: '037006' } });
+  }
+  await client.put('/subscription').send(createSubscription({ alerts: true, morningTip: false }));
+  await runJobs();
+  expect(listPushes()).toMatchObject([{ data: { kind: 'alert' } }]);
+});

@@ -1,4 +1,4 @@
-import type { PushPreferences } from '@copriti/core/notifications';
+import { PUSH_KINDS, type PushPreferences } from '@copriti/core/notifications';
 import type { EpochMs } from '@copriti/core/time';
 import { type ExpressionOrFactory, type Kysely, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/Database';
@@ -55,6 +55,20 @@ async function rotateToken(
   await database.deleteFrom('subscriptions').where('id', '=', previousId).execute();
 }
 
+/** During a relay outage a push can wait in the outbox until after its kind is turned off. */
+async function dropDisabledPushes(database: Kysely<Database>, subscription: Subscription): Promise<void> {
+  const disabledKinds = PUSH_KINDS.filter((kind) => !subscription[kind === 'alert' ? 'alerts' : kind]);
+  const subscriptionId = await findSubscriptionId(database, subscription.pushToken);
+  if (subscriptionId === undefined || disabledKinds.length === 0) return;
+
+  await database
+    .deleteFrom('pushOutbox')
+    .where('subscriptionId', '=', subscriptionId)
+    .where('isSent', '=', false)
+    .where(sql`JSON_VALUE(data, '$.kind')`, 'in', disabledKinds)
+    .execute();
+}
+
 export function createSubscriptionRepository(database: Kysely<Database>): SubscriptionRepository {
   return {
     hasSubscription: async (pushToken) => (await findSubscriptionId(database, pushToken)) !== undefined,
@@ -64,6 +78,7 @@ export function createSubscriptionRepository(database: Kysely<Database>): Subscr
         const row = toSubscriptionRow(subscription, now);
         await transaction.insertInto('subscriptions').values(row).onDuplicateKeyUpdate(row).execute();
         if (previousPushToken) await rotateToken(transaction, previousPushToken, subscription.pushToken);
+        await dropDisabledPushes(transaction, subscription);
       }),
 
     async deleteSubscriptions(pushTokens) {
