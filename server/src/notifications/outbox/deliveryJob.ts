@@ -11,7 +11,7 @@ const POLL_INTERVAL_MS = 2 * SECOND_MS;
 const RETRY_DELAY_MS = 30 * SECOND_MS;
 
 export function createDeliveryJob(
-  { database, clock, logger }: ServerContext,
+  { database, clock, logger }: Pick<ServerContext, 'database' | 'clock' | 'logger'>,
   subscriptionRepository: SubscriptionRepository,
   sender: PushSender,
 ): Job {
