@@ -1,2 +1,6 @@
+export * from './alertLocation';
+export * from './alertOrder';
+export * from './alertWording';
+export * from './renderAlertPush';
 export * from './severeAlerts';
 export * from './types';

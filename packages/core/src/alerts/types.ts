@@ -25,15 +25,36 @@ export type AlertSource = (typeof ALERT_SOURCES)[number];
 
 export interface Alert {
   id: string;
+  /** A civil protection zone such as `Emil-C2`, or a MeteoAlarm region such as `IT008`. */
   areaCode: string;
+  areaName: string;
   level: AlertLevel;
   phenomenon: AlertPhenomenon;
   validFrom: IsoInstant;
   validTo: IsoInstant;
-  /** The issuer's text, unchanged. */
+  issuedAt: IsoInstant;
+  /** The issuer's Italian text, unchanged. */
   text: string;
+  /** The issuer's own English version of `text`. */
+  englishText: string | null;
+  /** The bulletin's remarks for the whole country, unchanged. */
+  note: string | null;
   source: AlertSource;
 }
 
 /** The fields of an alert that the advice and activity rules read. */
 export type AlertPeriod = Pick<Alert, 'level' | 'phenomenon' | 'validFrom' | 'validTo'>;
+
+export interface AlertSourceState {
+  /** When false, the absence of alerts from this source means unknown. */
+  isCurrent: boolean;
+  /** The last successful check. */
+  checkedAt: IsoInstant | null;
+}
+
+export interface AlertReport {
+  /** The civil protection zone of the requested point. */
+  areaCode: string | null;
+  alerts: Alert[];
+  sources: Record<AlertSource, AlertSourceState>;
+}

@@ -1,3 +1,4 @@
+export * from './alertFactory';
 export * from './catalogProblems';
 export * from './forecastFactory';
 export * from './localeFactory';
