@@ -5,13 +5,8 @@ export interface AlertLocation extends Coordinates {
   municipality?: string;
 }
 
-/** A device's position is rounded. A catalog place keeps its public coordinates, since zone borders follow ridges. */
-export function getAlertLocation({
-  kind,
-  name,
-  lat,
-  lon,
-}: Pick<Place, 'kind' | 'name' | 'lat' | 'lon'>): AlertLocation {
-  if (kind === 'current') return { ...roundPosition({ lat, lon }), municipality: name };
-  return kind === 'municipality' ? { lat, lon, municipality: name } : { lat, lon };
+/** The banner and the push share this, so that they resolve a place to the same zones. */
+export function getAlertLocation(place: Pick<Place, 'kind' | 'name' | 'lat' | 'lon'>): AlertLocation {
+  const isTown = place.kind === 'municipality' || place.kind === 'current';
+  return { ...roundPosition(place), ...(isTown && { municipality: place.name }) };
 }

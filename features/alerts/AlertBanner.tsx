@@ -1,0 +1,78 @@
+import type { Alert } from '@copriti/core/alerts';
+import type { Place } from '@copriti/core/places';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { ALERT_COLORS, SPACING } from '@/theme';
+import { AlertCheckNotice } from './AlertCheckNotice';
+import { useAlertFormatters } from './useAlertFormatters';
+import { useAlertCheck } from './useAlerts';
+
+interface AlertButtonProps {
+  alert: Alert;
+  otherCount: number;
+  onPress: () => void;
+}
+
+function AlertButton({ alert, otherCount, onPress }: AlertButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatLevel, formatPhenomenon, formatStart } = useAlertFormatters();
+  const { background: backgroundColor, text: color } = ALERT_COLORS[alert.level];
+  const heading = [formatLevel(alert), formatStart(alert)].filter(Boolean).join(' ');
+  const phenomenon = formatPhenomenon(alert);
+  const otherLabels = otherCount > 0 ? [t('alerts.otherCount', { otherCount })] : [];
+
+  return (
+    <Touchable
+      testID="alert-banner"
+      aria-label={[heading, phenomenon, ...otherLabels].join(', ')}
+      onPress={onPress}
+      style={[styles.button, { backgroundColor }]}
+    >
+      <Icon name="alert" style={{ color }} />
+      <Text style={[styles.summary, { color }]}>
+        <Text isEmphasized style={{ color }}>
+          {heading}
+        </Text>
+        {`\u00a0· ${phenomenon}`}
+      </Text>
+      {otherCount > 0 && <Text isEmphasized style={{ color }}>{`+${otherCount}`}</Text>}
+      <Icon name="chevron-right" style={{ color }} />
+    </Touchable>
+  );
+}
+
+/** The highest alert for `place`, and a quiet notice when alerts could not be checked. Empty when all is clear. */
+export function AlertBanner({ place }: { place: Place }): ReactNode {
+  const router = useRouter();
+  const { alerts, status } = useAlertCheck(place);
+  const [highestAlert, ...otherAlerts] = alerts;
+  return (
+    <>
+      {highestAlert && (
+        <AlertButton
+          alert={highestAlert}
+          otherCount={otherAlerts.length}
+          onPress={() => router.push({ pathname: '/place/[placeId]/alerts', params: { placeId: place.id } })}
+        />
+      )}
+      <AlertCheckNotice status={status} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: 12,
+  },
+  summary: { flex: 1 },
+});
