@@ -1,4 +1,4 @@
-import { createForecast } from '@copriti/core/testing';
+import { createAlertReport, createForecast } from '@copriti/core/testing';
 import { createApiClient } from '@/services/api/apiClient';
 import type { Connectivity } from '@/services/connectivity/Connectivity';
 
@@ -7,7 +7,11 @@ export type RouteHandlers = Record<string, (request: Request) => unknown>;
 
 /** The API client over `routes`, and the connectivity that goes with it. A route without a handler answers 503. */
 export function createFakeNetwork(initialRoutes: RouteHandlers = {}) {
-  const routes: RouteHandlers = { 'GET /forecast': () => createForecast(), ...initialRoutes };
+  const routes: RouteHandlers = {
+    'GET /forecast': () => createForecast(),
+    'GET /alerts': () => createAlertReport(),
+    ...initialRoutes,
+  };
   const listeners = new Set<(isOnline: boolean) => void>();
   let isOnline = true;
 

@@ -5,6 +5,7 @@ import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { SPACING } from '@/theme';
 import { MorningTipToggle } from '../morningTip/MorningTipToggle';
+import { NotificationToggle } from './NotificationToggle';
 import { PermissionNotice } from './PermissionNotice';
 import { RainSoonToggle } from './RainSoonToggle';
 import { SamplePush } from './SamplePush';
@@ -17,6 +18,7 @@ export function NotificationSettingsScreen(): ReactNode {
         <PermissionNotice />
         <View style={styles.toggles}>
           <RainSoonToggle />
+          <NotificationToggle kind="alert" description={t('alerts.toggleDescription')} />
           <MorningTipToggle />
         </View>
         <SamplePush />

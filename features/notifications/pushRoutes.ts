@@ -13,7 +13,7 @@ function getTodayRoute({ placeId, isUserTown }: PushTarget): Href {
 /** The screen that a tap on each kind of push opens. */
 export const PUSH_ROUTES: Record<PushKind, (target: PushTarget) => Href> = {
   rainSoon: getTodayRoute,
-  alert: getTodayRoute,
+  alert: ({ placeId }) => `/place/${placeId}/alerts`,
   morningTip: getTodayRoute,
   fridayOuting: getTodayRoute,
   freshSnow: getTodayRoute,

@@ -9,6 +9,8 @@ import { StaleDataNotice } from '@/components/StaleDataNotice';
 import { Text } from '@/components/Text';
 import { useNow } from '@/contexts/NowContext';
 import { useSettings } from '@/contexts/useSettings';
+import { AlertBanner } from '../alerts/AlertBanner';
+import { useAlerts } from '../alerts/useAlerts';
 import { ForecastFooter } from '../forecast/ForecastFooter';
 import { useForecast } from '../forecast/useForecast';
 import { NowcastSection } from '../nowcast/NowcastSection';
@@ -25,21 +27,29 @@ export function TodayContent({ place }: { place: Place }): ReactNode {
   const settings = useSettings();
   const now = useNow();
   const forecastQuery = useForecast(place);
+  const alerts = useAlerts(place);
   const rainOutlook = useRainOutlook(place);
 
   const forecast = forecastQuery.entry?.data;
   const hour = forecast && findHour(forecast.hours, now);
   const day = forecast && findDay(forecast, getRomeDate(now));
   const imminentRain = rainOutlook?.imminentRain;
-  const advice = forecast && getAdvice({ placeId: place.id, forecast, now, imminentRain });
+  const advice = forecast && getAdvice({ placeId: place.id, forecast, now, alerts, imminentRain });
 
   if (!hour || !day || !advice)
-    return <QueryPlaceholder query={forecastQuery} skeleton={<TodaySkeleton />} />;
+    return (
+      <QueryPlaceholder
+        query={forecastQuery}
+        skeleton={<TodaySkeleton />}
+        header={<AlertBanner place={place} />}
+      />
+    );
 
   // The dry window comes from hourly models, so it could include the rain that the radar shows.
   const isDryWindowReliable = advice.isForTomorrow || rainOutlook?.source !== 'radar';
   return (
     <ScrollContent isRefreshable>
+      <AlertBanner place={place} />
       <StaleDataNotice query={forecastQuery} />
       <CurrentConditions hour={hour} day={day} advice={advice} />
       <Text testID="advice-sentence" variant="headline">

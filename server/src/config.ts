@@ -29,6 +29,11 @@ const configSchema = z.object({
 
   RADAR_API_URL: httpUrl.default('https://radar-api.protezionecivile.it'),
 
+  ALERT_BULLETIN_URL: httpUrl.default(
+    'https://raw.githubusercontent.com/pcm-dpc/DPC-Bollettini-Criticita-Idrogeologica-Idraulica/master/files/all/latest_all.zip',
+  ),
+  METEOALARM_URL: httpUrl.default('https://feeds.meteoalarm.org/api/v1/warnings/feeds-italy'),
+
   PUSH_RELAY_URL: httpUrl.optional(),
   IOS_BUNDLE_ID: z.string().default('it.copriti.app'),
 });

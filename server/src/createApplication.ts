@@ -1,4 +1,5 @@
 import type { Express } from 'express';
+import { createAlertsFeature } from './alerts/alertsFeature';
 import type { Feature, ServerContext } from './feature';
 import { createForecastFeature } from './forecast/forecastFeature';
 import { createHealthRouter } from './health/healthRoutes';
@@ -24,15 +25,21 @@ function createFeatures(context: ServerContext): Feature[] {
   const radar = createRadarFeature(context, forecast.forecastService);
   const radarFrames = createRadarFramesFeature(context, radar.radarService);
   const notifications = createNotificationsFeature(context);
+  const alerts = createAlertsFeature(context, notifications);
   const rainSoon = createRainSoonFeature(
     context,
     notifications,
     radar.radarService,
     forecast.forecastService,
   );
-  const scheduledPushes = createScheduledPushesFeature(context, notifications, forecast.forecastService);
+  const scheduledPushes = createScheduledPushesFeature(
+    context,
+    notifications,
+    forecast.forecastService,
+    alerts.alertService,
+  );
   // `runJobsOnce` follows this order: sources, then the features that enqueue pushes, then delivery.
-  return [forecast, summaries, radar, rainSoon, scheduledPushes, notifications, radarFrames];
+  return [forecast, summaries, radar, alerts, rainSoon, scheduledPushes, notifications, radarFrames];
 }
 
 export function createApplication(context: ServerContext): Application {

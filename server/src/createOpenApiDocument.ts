@@ -1,4 +1,5 @@
 import { createDocument } from 'zod-openapi';
+import { alertPaths } from './alerts/alertRoutes';
 import { forecastPaths } from './forecast/forecastRoutes';
 import { healthPaths } from './health/healthRoutes';
 import { subscriptionPaths } from './notifications/subscriptions/subscriptionRoutes';
@@ -15,6 +16,7 @@ export function createOpenApiDocument(): object {
       ...summaryPaths,
       ...nowcastPaths,
       ...radarFramePaths,
+      ...alertPaths,
       ...subscriptionPaths,
       ...healthPaths,
     },

@@ -1,6 +1,8 @@
 import express from 'express';
 import type { Environment } from '../../src/config';
 import { listenOnLoopback } from '../listenOnLoopback';
+import { createBulletinStandIn } from './alerts/bulletinStandIn';
+import { createMeteoalarmStandIn } from './alerts/meteoalarmStandIn';
 import { type Fault, injectFault } from './injectFault';
 import { createOpenMeteoStandIn } from './openMeteo/openMeteoStandIn';
 import { createPushRelayStandIn, type DevicePush } from './pushRelayStandIn';
@@ -12,6 +14,8 @@ type StandInFactories = Record<string, (context: StandInContext) => StandIn>;
 const WEATHER_SOURCES: StandInFactories = {
   openMeteo: createOpenMeteoStandIn,
   radar: createRadarStandIn,
+  bulletin: createBulletinStandIn,
+  meteoalarm: createMeteoalarmStandIn,
 };
 
 export interface StandIns {

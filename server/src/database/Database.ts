@@ -1,5 +1,6 @@
+import type { AlertTables } from '../alerts/tables';
 import type { ForecastTables } from '../forecast/tables';
 import type { NotificationTables } from '../notifications/tables';
 import type { RadarFrameTables } from '../radarFrames/tables';
 
-export type Database = ForecastTables & NotificationTables & RadarFrameTables;
+export type Database = ForecastTables & NotificationTables & AlertTables & RadarFrameTables;

@@ -1,6 +1,8 @@
+import { getAlertLocation } from '@copriti/core/alerts';
 import type { Forecast } from '@copriti/core/forecast';
 import type { ForecastPoint } from '@copriti/core/places';
 import { HOUR_MS, MINUTE_MS, SECOND_MS, toEpochMs } from '@copriti/core/time';
+import type { AlertService } from '../alerts/alertService';
 import type { Feature, ServerContext } from '../feature';
 import type { ForecastService } from '../forecast/forecastService';
 import type { NotificationsFeature } from '../notifications/notificationsFeature';
@@ -16,6 +18,7 @@ export function createScheduledPushesFeature(
   { config, database, clock }: ServerContext,
   { subscriptionRepository, outbox }: NotificationsFeature,
   forecastService: ForecastService,
+  alertService: AlertService,
 ): Feature {
   if (!config.PUSH_RELAY_URL) return {};
   const recipientRepository = createRecipientRepository(database, subscriptionRepository);
@@ -48,8 +51,9 @@ export function createScheduledPushesFeature(
         const { place, date } = group;
         const forecast = await loadRecentForecast(place);
         if (!forecast) continue;
+        const { alerts } = alertService.getReport(getAlertLocation(place));
         await outbox.enqueuePushes(
-          buildScheduledPushes(schedule, group, { place, forecast, alerts: [], date, now }),
+          buildScheduledPushes(schedule, group, { place, forecast, alerts, date, now }),
         );
       }
     }
