@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ChoiceList } from '@/components/Choices';
 import { GrandmotherPortrait } from '@/components/GrandmotherPortrait';
@@ -10,14 +10,13 @@ import { useSettings, useUpdateSettings } from '@/contexts/useSettings';
 import { LANGUAGE_CHOICES } from '@/locales/languageChoices';
 import { SPACING } from '@/theme';
 import { type StepProps, StepScreen } from './StepScreen';
-
-const TALL_WINDOW_MIN_HEIGHT = 800;
+import { useIsTallWindow } from './useIsTallWindow';
 
 export function LanguageStep({ navigation }: StepProps): ReactNode {
   const { t } = useTranslation();
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
-  const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_MIN_HEIGHT;
+  const isTallWindow = useIsTallWindow();
 
   return (
     <StepScreen

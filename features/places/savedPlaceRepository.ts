@@ -41,3 +41,21 @@ export async function insertSavedPlace(database: SqlDatabase, place: Place, now:
 export async function deleteSavedPlace(database: SqlDatabase, placeId: string): Promise<void> {
   await database.runAsync('DELETE FROM saved_places WHERE id = ?', [placeId]);
 }
+
+/** A blank `name`, or the place's own, removes the custom name. */
+export async function renameSavedPlace(database: SqlDatabase, placeId: string, name: string): Promise<void> {
+  const customName = name.trim().replace(/\s+/g, ' ') || null;
+  await database.runAsync('UPDATE saved_places SET custom_name = NULLIF(?, name) WHERE id = ?', [
+    customName,
+    placeId,
+  ]);
+}
+
+/** Gives each of `placeIds` its index in that list. Other places keep theirs. */
+export async function reorderSavedPlaces(database: SqlDatabase, placeIds: string[]): Promise<void> {
+  const cases = placeIds.map((_, index) => `WHEN ? THEN ${index}`).join(' ');
+  await database.runAsync(
+    `UPDATE saved_places SET sort_index = CASE id ${cases} ELSE sort_index END`,
+    placeIds,
+  );
+}

@@ -8,7 +8,14 @@ import {
 } from '@tanstack/react-query';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Services } from '@/services/Services';
-import { deleteSavedPlace, insertSavedPlace, listSavedPlaces, type SavedPlace } from './savedPlaceRepository';
+import {
+  deleteSavedPlace,
+  insertSavedPlace,
+  listSavedPlaces,
+  renameSavedPlace,
+  reorderSavedPlaces,
+  type SavedPlace,
+} from './savedPlaceRepository';
 import { removePlaceReferences } from './userPlaces';
 
 const SAVED_PLACES_KEY = ['savedPlaces'];
@@ -50,4 +57,13 @@ export function useDeletePlace(): UseMutateFunction<void, Error, string> {
     await deleteSavedPlace(database, placeId);
     await settingsStore.updateSettings(removePlaceReferences(settingsStore.getSettings(), placeId));
   });
+}
+
+/** The returned function takes the new name. */
+export function useRenamePlace(placeId: string): UseMutateFunction<void, Error, string> {
+  return useSavedPlacesMutation(({ database }, name: string) => renameSavedPlace(database, placeId, name));
+}
+
+export function useReorderPlaces(): UseMutateFunction<void, Error, string[]> {
+  return useSavedPlacesMutation(({ database }, placeIds: string[]) => reorderSavedPlaces(database, placeIds));
 }

@@ -1,7 +1,12 @@
 import type { Place } from '@copriti/core/places';
 import { useSettings } from '@/contexts/useSettings';
+import type { SavedPlace } from './savedPlaceRepository';
 import { useSavedPlaces } from './useSavedPlaces';
-import { listUserTowns } from './userPlaces';
+import { listSavedTowns, listUserTowns } from './userPlaces';
+
+export function useSavedTowns(): SavedPlace[] {
+  return listSavedTowns(useSavedPlaces());
+}
 
 export function useUserTowns(): Place[] {
   return listUserTowns(useSettings(), useSavedPlaces());

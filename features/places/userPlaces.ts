@@ -4,6 +4,10 @@ import type { SavedPlace } from './savedPlaceRepository';
 
 export const TOWN_KINDS: readonly PlaceKind[] = ['municipality'];
 
+export function listSavedTowns(savedPlaces: readonly SavedPlace[]): SavedPlace[] {
+  return savedPlaces.filter((place) => place.kind === 'municipality');
+}
+
 /**
  * The follow-me entry, then the saved towns. The first is the primary place, which notifications and the
  * widget describe.
@@ -12,7 +16,7 @@ export function listUserTowns(
   { followMe, currentPlace }: Settings,
   savedPlaces: readonly SavedPlace[],
 ): Place[] {
-  const savedTowns = savedPlaces.filter((place) => place.kind === 'municipality');
+  const savedTowns = listSavedTowns(savedPlaces);
   return followMe && currentPlace ? [currentPlace, ...savedTowns] : savedTowns;
 }
 
