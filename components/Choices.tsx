@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useIsLargeText } from '@/contexts/useFontScale';
 import { SCREEN_PADDING, SPACING, type TextVariant } from '@/theme';
 import { TextButton } from './TextButton';
 
@@ -15,7 +16,13 @@ interface ChoicesProps<Value> {
   variant?: TextVariant;
 }
 
-function ChoiceButtons<Value>({ choices, selectedValue, onSelect, variant }: ChoicesProps<Value>): ReactNode {
+function ChoiceButtons<Value>({
+  choices,
+  selectedValue,
+  onSelect,
+  variant,
+  style,
+}: ChoicesProps<Value> & { style?: ViewStyle }): ReactNode {
   return choices.map(({ value, label }) => (
     <TextButton
       key={label}
@@ -26,6 +33,7 @@ function ChoiceButtons<Value>({ choices, selectedValue, onSelect, variant }: Cho
       color={value === selectedValue ? 'text' : 'textSecondary'}
       isUnderlined={value === selectedValue}
       onPress={() => onSelect(value)}
+      style={style}
     />
   ));
 }
@@ -55,7 +63,18 @@ export function ChoiceRow<Value>(props: ChoicesProps<Value>): ReactNode {
   );
 }
 
+/** Many short exclusive choices, in three columns, or fewer with large text. */
+export function ChoiceGrid<Value>(props: ChoicesProps<Value>): ReactNode {
+  const minWidth = useIsLargeText() ? '50%' : '33%';
+  return (
+    <View role="radiogroup" style={styles.grid}>
+      <ChoiceButtons {...props} style={{ minWidth }} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_PADDING },
   rowContent: { gap: SPACING.lg, paddingHorizontal: SCREEN_PADDING },
 });

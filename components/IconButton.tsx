@@ -7,11 +7,12 @@ export interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress: () => void;
+  isDisabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress }: IconButtonProps): ReactNode {
+export function IconButton({ icon, label, onPress, isDisabled }: IconButtonProps): ReactNode {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+    <Touchable aria-label={label} onPress={onPress} disabled={isDisabled} style={styles.button}>
       <Icon name={icon} size={27} />
     </Touchable>
   );

@@ -36,5 +36,5 @@ export async function createDevServices(): Promise<Services> {
   const pushGateway = createFakePushGateway(api, AsyncStorage, pushPermission);
   pollRelayPushes(apiUrl, pushGateway.firePush);
 
-  return { ...storage, ...(await createAdapters()), api, clock, pushGateway };
+  return { ...storage, ...(await createAdapters()), api, apiUrl, clock, pushGateway };
 }

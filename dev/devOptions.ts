@@ -1,10 +1,12 @@
 import type { PushPermission } from '@/services/push/PushGateway';
 import type { Settings } from '@/services/settings/settings';
 import type { SettingsStore } from '@/services/settings/settingsStore';
+import type { FakeLocator } from './createFakeLocator';
 
 /** What an end-to-end test sets before the app loads. */
 export interface DevOptions {
   apiUrl?: string;
+  position?: FakeLocator['position'];
   pushPermission?: PushPermission;
   /** Skips onboarding on the first launch. */
   seed?: { placeIds: string[]; settings: Partial<Settings> };

@@ -1,14 +1,18 @@
+import { Appearance } from 'react-native';
 import type { Services } from './Services';
 import { createDeviceConnectivity } from './connectivity/deviceConnectivity';
+import { createDeviceLocator } from './location/deviceLocator';
 import type { DeviceStorage } from './openDeviceStorage';
 import { deviceDateTimePicker } from './pickers/deviceDateTimePicker';
 
 /** The services that need a phone. */
-export type DeviceAdapters = Omit<Services, keyof DeviceStorage | 'api' | 'clock' | 'pushGateway'>;
+export type DeviceAdapters = Omit<Services, keyof DeviceStorage | 'api' | 'apiUrl' | 'clock' | 'pushGateway'>;
 
 export function createDeviceAdapters(): DeviceAdapters {
   return {
+    appearance: Appearance,
     connectivity: createDeviceConnectivity(),
     dateTimePicker: deviceDateTimePicker,
+    locator: createDeviceLocator(),
   };
 }

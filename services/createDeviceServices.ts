@@ -14,6 +14,7 @@ export async function createDeviceServices(): Promise<Services> {
     ...(await openDeviceStorage()),
     ...createDeviceAdapters(),
     api,
+    apiUrl,
     clock: systemClock,
     pushGateway: createDevicePushGateway(api),
   };

@@ -2,6 +2,8 @@ import { createAlertReport, createForecast } from '@copriti/core/testing';
 import { createApiClient } from '@/services/api/apiClient';
 import type { Connectivity } from '@/services/connectivity/Connectivity';
 
+export const TEST_API_URL = 'http://api.test';
+
 /** Keyed by method and path, such as `GET /forecast`. A handler returns the JSON body or a `Response`. */
 export type RouteHandlers = Record<string, (request: Request) => unknown>;
 
@@ -23,7 +25,7 @@ export function createFakeNetwork(initialRoutes: RouteHandlers = {}) {
     },
   };
 
-  const api = createApiClient('http://api.test', async (request) => {
+  const api = createApiClient(TEST_API_URL, async (request) => {
     if (!isOnline) throw new TypeError('Network request failed');
     const result = await routes[`${request.method} ${new URL(request.url).pathname}`]?.(request);
     if (result === undefined) return new Response(null, { status: 503 });

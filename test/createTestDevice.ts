@@ -1,5 +1,6 @@
 import { getTestTime } from '@copriti/core/testing';
 import { type EpochMs, systemClock } from '@copriti/core/time';
+import { createFakeLocator, type FakeLocator } from '@/dev/createFakeLocator';
 import { createFakePushGateway } from '@/dev/push/createFakePushGateway';
 import { seedStorage } from '@/dev/seedStorage';
 import { textDateTimePicker } from '@/dev/textDateTimePicker';
@@ -8,7 +9,7 @@ import { migrateDatabase } from '@/services/database/migrateDatabase';
 import type { PushPermission } from '@/services/push/PushGateway';
 import type { Settings } from '@/services/settings/settings';
 import { openSettingsStore } from '@/services/settings/settingsStore';
-import { createFakeNetwork, type RouteHandlers } from './createFakeNetwork';
+import { createFakeNetwork, type RouteHandlers, TEST_API_URL } from './createFakeNetwork';
 import { createMemoryStorage } from './createMemoryStorage';
 import { openSqlJsDatabase } from './openSqlJsDatabase';
 import { openTestPlaceCatalog } from './openTestPlaceCatalog';
@@ -17,6 +18,7 @@ import { PLACE_IDS } from './placeIds';
 export interface TestDeviceOptions {
   now?: EpochMs;
   placeIds?: string[];
+  position?: FakeLocator['position'];
   pushPermission?: PushPermission;
   settings?: Partial<Settings>;
   routes?: RouteHandlers;
@@ -40,9 +42,12 @@ export async function createTestDevice(options: TestDeviceOptions = {}) {
   const services = {
     ...storage,
     api: network.api,
+    apiUrl: TEST_API_URL,
+    appearance: { setColorScheme: jest.fn() },
     clock: systemClock,
     connectivity: network.connectivity,
     dateTimePicker: textDateTimePicker,
+    locator: createFakeLocator(options.position),
     pushGateway: createFakePushGateway(network.api, createMemoryStorage(), options.pushPermission),
   } satisfies Services;
   return { services, network };

@@ -1,10 +1,14 @@
 import type { DeviceAdapters } from '@/services/createDeviceAdapters';
+import { createFakeLocator } from '../createFakeLocator';
+import { getDevOptions } from '../devOptions';
 import { textDateTimePicker } from '../textDateTimePicker';
 import { browserConnectivity } from './browserConnectivity';
 
 export function createBrowserAdapters(): DeviceAdapters {
   return {
+    appearance: { setColorScheme: () => {} },
     connectivity: browserConnectivity,
     dateTimePicker: textDateTimePicker,
+    locator: createFakeLocator(getDevOptions().position),
   };
 }

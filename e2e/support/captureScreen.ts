@@ -20,8 +20,10 @@ const VARIANTS: Record<string, Variant> = {
 
 async function applyVariant(page: Page, { language, colorScheme, viewport }: Variant) {
   await page.setViewportSize(viewport);
-  await page.emulateMedia({ colorScheme });
-  await page.evaluate((changes) => copritiDevSettingsStore.updateSettings(changes), { language });
+  await page.evaluate((changes) => copritiDevSettingsStore.updateSettings(changes), {
+    language,
+    theme: colorScheme,
+  });
 }
 
 /**

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { useFollowMe } from '../location/useFollowMe';
 import { PushReceiver } from '../notifications/PushReceiver';
 import { ScreenStack } from './ScreenStack';
 
 /** Everything after onboarding. Hooks that must run whichever screen is open belong here. */
 export function MainLayout(): ReactNode {
+  useFollowMe();
   return (
     <>
       <ScreenStack />

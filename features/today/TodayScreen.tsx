@@ -16,6 +16,11 @@ export function TodayScreen(): ReactNode {
     <Screen
       title={town ? getPlaceLabel(town) : t('common.tabs.today')}
       titleIcon={town?.kind === 'current' ? 'near-me' : undefined}
+      leadingAction={{
+        icon: 'format-list-bulleted',
+        label: t('places.title'),
+        onPress: () => router.push('/places'),
+      }}
       trailingAction={{
         icon: 'magnify',
         label: t('places.search.title'),
