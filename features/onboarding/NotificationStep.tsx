@@ -1,16 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { GrandmotherPortrait } from '@/components/GrandmotherPortrait';
+import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
+import { SPACING } from '@/theme';
 import { SamplePush } from '../notifications/SamplePush';
 import { useRequestPushPermission } from '../notifications/usePushPermission';
 import { type StepProps, StepScreen } from './StepScreen';
 
+const PORTRAIT_MIN_WINDOW_HEIGHT = 750;
+
 export function NotificationStep({ navigation }: StepProps): ReactNode {
   const { t } = useTranslation();
   const requestPermission = useRequestPushPermission();
+  const hasRoomForPortrait = useWindowDimensions().height >= PORTRAIT_MIN_WINDOW_HEIGHT;
   const actions = (
     <>
       <Button
@@ -27,15 +32,21 @@ export function NotificationStep({ navigation }: StepProps): ReactNode {
 
   return (
     <StepScreen navigation={navigation} actions={actions}>
-      <EmptyState
-        title={t('notifications.onboarding.title')}
-        message={t('notifications.onboarding.message')}
-      />
+      <View style={styles.question}>
+        {hasRoomForPortrait && <GrandmotherPortrait height={136} hasUmbrella />}
+        <Text role="heading" variant="headline" align="center">
+          {t('notifications.onboarding.title')}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {t('notifications.onboarding.message')}
+        </Text>
+      </View>
       <SamplePush />
     </StepScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  question: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
   skip: { alignItems: 'center' },
 });

@@ -5,6 +5,7 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import type { ApiClient } from '../api/apiClient';
 import type { PushGateway, PushPermission, PushRegistration, ReceivedPush } from './PushGateway';
+import { addTapListener } from './addTapListener';
 import { parsePushData } from './parsePushData';
 import { createSubscriptionWriter } from './subscriptionWriter';
 
@@ -94,17 +95,6 @@ export function createDevicePushGateway(api: ApiClient): PushGateway {
       return () => subscription.remove();
     },
 
-    onTap(handler) {
-      function handleResponse(response: Notifications.NotificationResponse | null): void {
-        const data = parsePushData(response?.notification.request.content.data);
-        if (!data) return;
-        Notifications.clearLastNotificationResponse();
-        handler(data);
-      }
-
-      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-      handleResponse(Notifications.getLastNotificationResponse());
-      return () => subscription.remove();
-    },
+    onTap: (handler) => addTapListener(parsePushData, handler),
   };
 }
