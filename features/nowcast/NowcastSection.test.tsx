@@ -56,6 +56,11 @@ it('gives no end for rain that outlasts the nowcast', async () => {
   expect(screen.getByText('Rain from 09:30 onwards')).toBeVisible();
 });
 
+it('qualifies a "no" when the radar shows rain more than 30 minutes away', async () => {
+  await renderRain({ startMinute: 60 });
+  expect(screen.getByLabelText('Umbrella: No, not just yet')).toBeVisible();
+});
+
 it('says snow below freezing', async () => {
   await renderRain({ tempC: -2 });
   expect(screen.getByText('Snow from 08:20 to about 09:15')).toBeVisible();

@@ -4,10 +4,10 @@ import { SPACING } from '@/theme';
 import { ClothingCard } from './ClothingCard';
 import { UmbrellaCard, type UmbrellaCardProps } from './UmbrellaCard';
 
-export function AdviceCards({ advice, imminentRain }: UmbrellaCardProps): ReactNode {
+export function AdviceCards({ advice, rainOutlook }: UmbrellaCardProps): ReactNode {
   return (
     <View style={styles.cards}>
-      <UmbrellaCard advice={advice} imminentRain={imminentRain} />
+      <UmbrellaCard advice={advice} rainOutlook={rainOutlook} />
       <ClothingCard advice={advice} />
     </View>
   );

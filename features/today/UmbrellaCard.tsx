@@ -1,22 +1,26 @@
-import type { Advice, AdviceInput } from '@copriti/core/advice';
+import type { Advice } from '@copriti/core/advice';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { RainOutlook } from '../nowcast/rainOutlook';
 import { AdviceCard } from './AdviceCard';
 import { useFormatHourRange } from './useFormatHourRange';
 
-export interface UmbrellaCardProps extends Pick<AdviceInput, 'imminentRain'> {
+export interface UmbrellaCardProps {
   advice: Advice;
+  rainOutlook: RainOutlook | null;
 }
 
-export function UmbrellaCard({ advice, imminentRain }: UmbrellaCardProps): ReactNode {
+export function UmbrellaCard({ advice, rainOutlook }: UmbrellaCardProps): ReactNode {
   const { t } = useTranslation();
   const formatHourRange = useFormatHourRange();
+  const imminentRain = rainOutlook?.imminentRain;
   const isForTomorrow = advice.isForTomorrow && !imminentRain;
 
   function getDetail(): string {
     if (imminentRain?.minutesUntilStart === 0) return t('nowcast.umbrella.now');
     if (imminentRain) return t('nowcast.umbrella.soon', { count: imminentRain.minutesUntilStart });
-    return advice.rainPeriod ? formatHourRange(advice.rainPeriod) : t('today.umbrella.notNeeded');
+    if (advice.rainPeriod) return formatHourRange(advice.rainPeriod);
+    return t(rainOutlook && !isForTomorrow ? 'nowcast.umbrella.notYet' : 'today.umbrella.notNeeded');
   }
 
   return (
