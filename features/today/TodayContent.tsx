@@ -56,7 +56,7 @@ export function TodayContent({ place }: { place: Place }): ReactNode {
         {renderAdviceSentence(advice, settings)}
       </Text>
       {rainOutlook && <NowcastSection outlook={rainOutlook} hours={forecast.hours} />}
-      <AdviceCards advice={advice} imminentRain={imminentRain} />
+      <AdviceCards advice={advice} rainOutlook={rainOutlook} />
       {isDryWindowReliable && <DryWindowSection advice={advice} hours={forecast.hours} />}
       <HoursSection placeId={place.id} hours={forecast.hours} />
       <WeekSection placeId={place.id} forecast={forecast} />
