@@ -1,0 +1,34 @@
+import { SECOND_MS } from '@copriti/core/time';
+import type { Feature, ServerContext } from '../feature';
+import { createFeedbackMailer } from './feedbackMailer';
+import { createFeedbackRepository } from './feedbackRepository';
+import { createFeedbackRouter } from './feedbackRoutes';
+
+const POLL_INTERVAL_MS = 10 * SECOND_MS;
+/** Keeps a run short after an outage, because a shutdown waits for it. */
+const MAX_MAILS_PER_RUN = 20;
+
+export function createFeedbackFeature(context: ServerContext): Feature {
+  const { config, database, clock, logger } = context;
+  const repository = createFeedbackRepository(database);
+  const router = createFeedbackRouter(context, repository);
+
+  const { SMTP_URL: smtpUrl, FEEDBACK_RECIPIENT: recipient } = config;
+  if (!smtpUrl || !recipient) {
+    logger.warn('SMTP_URL is not set: feedback is stored, but forwarding is off');
+    return { router };
+  }
+
+  const mailer = createFeedbackMailer({ smtpUrl, recipient, sender: config.FEEDBACK_SENDER ?? recipient });
+
+  async function forwardFeedback(): Promise<void> {
+    for (let mailCount = 0; mailCount < MAX_MAILS_PER_RUN; mailCount++) {
+      const feedback = await repository.claimFeedback(clock.getTime());
+      if (!feedback) return;
+      await mailer.sendFeedback(feedback);
+      await repository.markForwarded(feedback.id);
+    }
+  }
+
+  return { router, jobs: [{ name: 'forwardFeedback', intervalMs: POLL_INTERVAL_MS, run: forwardFeedback }] };
+}
