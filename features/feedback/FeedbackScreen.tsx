@@ -1,0 +1,56 @@
+import { getMessageError, isEmailValid } from '@copriti/core/feedback';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { GrandmotherPortrait } from '@/components/GrandmotherPortrait';
+import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
+import { Text } from '@/components/Text';
+import { SPACING } from '@/theme';
+import { FeedbackFields } from './FeedbackFields';
+import { FeedbackList } from './FeedbackList';
+import { useFeedbackDraft } from './useFeedbackDraft';
+import { useSubmitFeedback } from './useFeedbackQueue';
+
+export function FeedbackScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useFeedbackDraft();
+  const [isSubmitRejected, setIsSubmitRejected] = useState(false);
+  const submission = useSubmitFeedback();
+
+  function submitDraft(): void {
+    if (!draft) return;
+    // Uncovers an error, or the message's status in the list.
+    Keyboard.dismiss();
+    const isValid = getMessageError(draft.message) === null && isEmailValid(draft.email);
+    setIsSubmitRejected(!isValid);
+    if (isValid) submission.mutate(draft, { onSuccess: () => setDraft({ ...draft, message: '' }) });
+  }
+
+  return (
+    <Screen
+      hasBackButton
+      title={t('feedback.title')}
+      footer={<Button label={t('feedback.send')} onPress={submitDraft} isDisabled={submission.isPending} />}
+    >
+      {draft && (
+        <ScrollContent>
+          <View style={styles.introduction}>
+            <Text variant="title" style={styles.invitation}>
+              {t('feedback.invitation')}
+            </Text>
+            <GrandmotherPortrait height={88} />
+          </View>
+          <FeedbackFields draft={draft} onChange={setDraft} showsAllErrors={isSubmitRejected} />
+          <FeedbackList />
+        </ScrollContent>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  invitation: { flex: 1 },
+});
