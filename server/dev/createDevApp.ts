@@ -13,7 +13,8 @@ function renderScenarioPage(activeName: string): string {
   );
   return `<!doctype html><meta charset="utf-8"><title>Copriti scenarios</title>
     <h1>Scenario: ${activeName}</h1><p>Choose one, then reload the app.</p>
-    <form method="post" action="/dev/scenario">${rows.join('')}</form>`;
+    <form method="post" action="/dev/scenario">${rows.join('')}</form>
+    <p><a href="/dev/mails">Feedback inbox</a></p>`;
 }
 
 /** The application of the active scenario, behind the `/dev` routes that control it. */
@@ -29,6 +30,7 @@ export async function createDevApp(initialScenarioName: string, context: DevCont
       response.json(run.standIns.listRequestUrls(request.params.standInName)),
     )
     .get('/pushes', (_request, response) => response.json(run.standIns.listPushes()))
+    .get('/mails', (_request, response) => response.json(run.standIns.listMails()))
     .post('/scenario', async (request, response) => {
       const { name } = parseInput(z.object({ name: z.enum(listScenarioNames()) }), request.body);
       await run.close();

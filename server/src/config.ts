@@ -15,6 +15,7 @@ const configSchema = z.object({
   CLIENT_REQUESTS_PER_MINUTE: positiveInteger.default(600),
   CLIENT_FORECAST_WEIGHT_PER_DAY: positiveInteger.default(1000),
   CLIENT_SUBSCRIPTIONS_PER_HOUR: positiveInteger.default(30),
+  CLIENT_FEEDBACK_PER_HOUR: positiveInteger.default(20),
 
   OPEN_METEO_URL: httpUrl.optional(),
   OPEN_METEO_API_KEY: z.string().optional(),
@@ -36,7 +37,19 @@ const configSchema = z.object({
 
   PUSH_RELAY_URL: httpUrl.optional(),
   IOS_BUNDLE_ID: z.string().default('it.copriti.app'),
+
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  FEEDBACK_RECIPIENT: z.email().optional(),
+  FEEDBACK_SENDER: z.email().optional(),
 });
+
+const consistentConfigSchema = configSchema.refine(
+  (config) => !config.SMTP_URL || config.FEEDBACK_RECIPIENT,
+  {
+    path: ['FEEDBACK_RECIPIENT'],
+    error: 'Required when SMTP_URL is set',
+  },
+);
 
 export type Config = z.output<typeof configSchema>;
 export type Environment = Record<string, string | undefined>;
@@ -44,7 +57,7 @@ export type Environment = Record<string, string | undefined>;
 /** Validates `environment`. An empty variable counts as unset. */
 export function parseConfig(environment: Environment): Config {
   const setVariables = Object.entries(environment).filter(([, value]) => value !== '');
-  const result = configSchema.safeParse(Object.fromEntries(setVariables));
+  const result = consistentConfigSchema.safeParse(Object.fromEntries(setVariables));
   if (!result.success) throw new Error(`Invalid environment variables:\n${z.prettifyError(result.error)}`);
   return result.data;
 }

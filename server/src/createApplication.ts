@@ -1,6 +1,7 @@
 import type { Express } from 'express';
 import { createAlertsFeature } from './alerts/alertsFeature';
 import type { Feature, ServerContext } from './feature';
+import { createFeedbackFeature } from './feedback/feedbackFeature';
 import { createForecastFeature } from './forecast/forecastFeature';
 import { createHealthRouter } from './health/healthRoutes';
 import { createApp } from './http/createApp';
@@ -38,8 +39,19 @@ function createFeatures(context: ServerContext): Feature[] {
     forecast.forecastService,
     alerts.alertService,
   );
+  const feedback = createFeedbackFeature(context);
   // `runJobsOnce` follows this order: sources, then the features that enqueue pushes, then delivery.
-  return [forecast, summaries, radar, alerts, rainSoon, scheduledPushes, notifications, radarFrames];
+  return [
+    forecast,
+    summaries,
+    radar,
+    alerts,
+    rainSoon,
+    scheduledPushes,
+    notifications,
+    feedback,
+    radarFrames,
+  ];
 }
 
 export function createApplication(context: ServerContext): Application {

@@ -1,5 +1,6 @@
 import { createDocument } from 'zod-openapi';
 import { alertPaths } from './alerts/alertRoutes';
+import { feedbackPaths } from './feedback/feedbackRoutes';
 import { forecastPaths } from './forecast/forecastRoutes';
 import { healthPaths } from './health/healthRoutes';
 import { subscriptionPaths } from './notifications/subscriptions/subscriptionRoutes';
@@ -18,6 +19,7 @@ export function createOpenApiDocument(): object {
       ...radarFramePaths,
       ...alertPaths,
       ...subscriptionPaths,
+      ...feedbackPaths,
       ...healthPaths,
     },
   });

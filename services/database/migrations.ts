@@ -24,4 +24,19 @@ export const MIGRATIONS: readonly string[] = [
      item TEXT NOT NULL,
      PRIMARY KEY (place_id, date, item)
    );`,
+  `CREATE TABLE feedback (
+     id TEXT PRIMARY KEY NOT NULL,
+     type TEXT NOT NULL,
+     message TEXT NOT NULL,
+     email TEXT,
+     status TEXT NOT NULL,
+     failure_count INTEGER NOT NULL,
+     created_at TEXT NOT NULL
+   );
+   CREATE TABLE feedback_draft (
+     id INTEGER PRIMARY KEY CHECK (id = 1),
+     type TEXT NOT NULL,
+     message TEXT NOT NULL,
+     email TEXT NOT NULL
+   );`,
 ];

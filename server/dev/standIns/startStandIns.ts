@@ -7,6 +7,7 @@ import { type Fault, injectFault } from './injectFault';
 import { createOpenMeteoStandIn } from './openMeteo/openMeteoStandIn';
 import { createPushRelayStandIn, type DevicePush } from './pushRelayStandIn';
 import { createRadarStandIn } from './radar/radarStandIn';
+import { type ReceivedMail, startSmtpStandIn } from './smtpStandIn';
 import type { StandIn, StandInContext } from './standIn';
 
 type StandInFactories = Record<string, (context: StandInContext) => StandIn>;
@@ -25,6 +26,7 @@ export interface StandIns {
   setFault: (name: string, fault: Fault) => void;
   listRequestUrls: (name: string) => string[];
   listPushes: () => DevicePush[];
+  listMails: () => ReceivedMail[];
   close: () => void;
 }
 
@@ -34,8 +36,9 @@ export async function startStandIns(
 ): Promise<StandIns> {
   const app = express();
   const { url, close } = await listenOnLoopback(app);
-  const environment: Environment = {};
   const faults = { ...context.scenario.faults };
+  const smtp = await startSmtpStandIn(() => faults.smtp);
+  const environment = { ...smtp.environment };
   const requestUrls: string[] = [];
 
   app.use((request, _response, next) => {
@@ -66,6 +69,10 @@ export async function startStandIns(
     },
     listRequestUrls: (name) => requestUrls.filter((requestUrl) => requestUrl.startsWith(`${url}/${name}`)),
     listPushes: pushRelay.listPushes,
-    close,
+    listMails: smtp.listMails,
+    close() {
+      close();
+      smtp.close();
+    },
   };
 }
