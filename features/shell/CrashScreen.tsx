@@ -4,7 +4,6 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
-import { ScrollContent } from '@/components/ScrollContent';
 import { LanguageProvider } from '@/contexts/LanguageProvider';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 
@@ -12,14 +11,12 @@ function CrashMessage({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen>
-      <ScrollContent>
-        <EmptyState
-          expression="worried"
-          title={t('common.crash.title')}
-          message={t('common.crash.message')}
-          action={{ label: t('common.retry'), onPress: onRetry }}
-        />
-      </ScrollContent>
+      <EmptyState
+        expression="worried"
+        title={t('common.crash.title')}
+        message={t('common.crash.message')}
+        action={{ label: t('common.retry'), onPress: onRetry }}
+      />
     </Screen>
   );
 }
