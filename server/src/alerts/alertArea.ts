@@ -1,6 +1,6 @@
 import type { AlertLocation } from '@copriti/core/alerts';
 import { listMunicipalityZones, type MunicipalityIndex } from './bulletin/municipalityIndex';
-import { getZoneRegionCode } from './meteoalarm/regions';
+import { findNearestRegionCode, getZoneRegionCode } from './meteoalarm/regions';
 import { findZone, type Zone } from './zones';
 
 export interface AlertArea {
@@ -9,13 +9,20 @@ export interface AlertArea {
   regionCode: string | undefined;
 }
 
+/** `zones` is empty until the first bulletin arrives, which must not hold back the regional warnings. */
 export function resolveAlertArea(
   zones: Zone[],
   municipalityIndex: MunicipalityIndex | null,
   location: AlertLocation,
 ): AlertArea {
+  if (zones.length === 0) return { zoneCodes: [], regionCode: findNearestRegionCode(location) };
+
   const pointZone = findZone(zones, location);
   const listedZones = municipalityIndex ? listMunicipalityZones(zones, municipalityIndex, location) : [];
-  const zoneCodes = [...new Set([pointZone, ...listedZones].flatMap((zone) => zone?.code ?? []))];
-  return { zoneCodes, regionCode: zoneCodes[0] && getZoneRegionCode(zoneCodes[0]) };
+  // The rounded position of a border town can lie in the neighbouring region.
+  const regionZone = listedZones.find((zone) => zone === pointZone) ?? listedZones[0] ?? pointZone;
+  return {
+    zoneCodes: [...new Set([pointZone, ...listedZones].flatMap((zone) => zone?.code ?? []))],
+    regionCode: regionZone && getZoneRegionCode(regionZone.code),
+  };
 }

@@ -20,7 +20,7 @@ export interface AlertService {
   /** The unexpired alerts, the highest level first. */
   getAlerts: (area: AlertArea) => Alert[];
   getReport: (location: AlertLocation) => AlertReport;
-  /** Changes when an alert is issued or ends anywhere, or the municipality lists change. `null` without any alert. */
+  /** Changes when an alert is issued or ends anywhere, and with the first municipality lists. `null` without alerts. */
   getRevision: () => string | null;
 }
 
@@ -69,7 +69,7 @@ export function createAlertService(
   function getRevision(): string | null {
     const alerts = listUnexpiredAlerts([...listBulletinAlerts(), ...listWarnings()], clock.getTime());
     if (alerts.length === 0) return null;
-    return [getMunicipalityIndex()?.size, ...alerts.map((alert) => alert.id).sort()].join();
+    return [getMunicipalityIndex() !== null, ...alerts.map((alert) => alert.id).sort()].join();
   }
 
   return { resolveArea, getAlerts, getReport, getRevision };

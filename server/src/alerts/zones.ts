@@ -42,7 +42,7 @@ export function getBoundsDistanceKm({ bounds }: Zone, point: Coordinates): numbe
   });
 }
 
-function containsPoint({ bounds, geometry }: Zone, { lat, lon }: Coordinates): boolean {
+export function containsPoint({ bounds, geometry }: Zone, { lat, lon }: Coordinates): boolean {
   const isInBounds =
     lat >= bounds.minLat && lat <= bounds.maxLat && lon >= bounds.minLon && lon <= bounds.maxLon;
   return isInBounds && booleanPointInPolygon([lon, lat], geometry);

@@ -13,6 +13,14 @@ it('serves the bulletin when MeteoAlarm has never answered', async () => {
   });
 });
 
+it('serves the warnings when the bulletin has never answered', async () => {
+  const { getReport } = await startAlertServer(ALERTS, { bulletin: 'unavailable' });
+  expect(await getReport()).toMatchObject({
+    alerts: [{ source: 'meteoalarm' }],
+    sources: { dpc: { isCurrent: false, checkedAt: null }, meteoalarm: { isCurrent: true } },
+  });
+});
+
 it.each(['unavailable', 'truncate'] as const)(
   'keeps the alerts, no longer current, during the fault %s',
   async (fault) => {

@@ -6,6 +6,8 @@ import { getBoundsDistanceKm, type Zone } from '../zones';
 
 /** More than the extent of Roma, and less than the distance between two municipalities with the same name. */
 const MAX_ZONE_DISTANCE_KM = 50;
+/** What some bulletins have in place of every accented letter. U+FFFD normalises like "?". */
+const ACCENT_SUBSTITUTES = ['?', 'è'];
 
 const zoneSchema = z.object({
   properties: z.object({ 'Nome zona': z.string(), Comuni: z.array(z.string()).nullish() }),
@@ -42,8 +44,8 @@ export function listMunicipalityZones(
 ): Zone[] {
   const { municipality } = location;
   if (!municipality) return [];
-  // Some bulletins have "?" or U+FFFD in place of each accented letter.
-  const spellings = [municipality, municipality.replace(/\P{ASCII}/gu, '?')];
+  const damagedNames = ACCENT_SUBSTITUTES.map((character) => municipality.replace(/\P{ASCII}/gu, character));
+  const spellings = [municipality, ...damagedNames];
   const zoneNames = new Set(spellings.flatMap((spelling) => index.get(normalizeName(spelling)) ?? []));
   return zones.filter(
     (zone) => zoneNames.has(zone.name) && getBoundsDistanceKm(zone, location) <= MAX_ZONE_DISTANCE_KM,
