@@ -7,10 +7,14 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsLargeText } from '@/contexts/useFontScale';
 import { ALERT_COLORS, SPACING } from '@/theme';
 import { AlertCheckNotice } from './AlertCheckNotice';
 import { useAlertFormatters } from './useAlertFormatters';
 import { useAlertCheck } from './useAlerts';
+
+/** What fits on one line of a narrow phone without a count of other alerts. */
+const MAX_LINE_LENGTH = 26;
 
 interface AlertButtonProps {
   alert: Alert;
@@ -21,9 +25,11 @@ interface AlertButtonProps {
 function AlertButton({ alert, otherCount, onPress }: AlertButtonProps): ReactNode {
   const { t } = useTranslation();
   const { formatLevel, formatPhenomenon, formatStart } = useAlertFormatters();
+  const isLargeText = useIsLargeText();
   const { background: backgroundColor, text: color } = ALERT_COLORS[alert.level];
   const heading = [formatLevel(alert), formatStart(alert)].filter(Boolean).join(' ');
   const phenomenon = formatPhenomenon(alert);
+  const isOneLine = !isLargeText && otherCount === 0 && (heading + phenomenon).length <= MAX_LINE_LENGTH;
   const otherLabels = otherCount > 0 ? [t('alerts.otherCount', { otherCount })] : [];
 
   return (
@@ -38,7 +44,8 @@ function AlertButton({ alert, otherCount, onPress }: AlertButtonProps): ReactNod
         <Text isEmphasized style={{ color }}>
           {heading}
         </Text>
-        {`\u00a0· ${phenomenon}`}
+        {isOneLine ? ' · ' : '\n'}
+        {phenomenon}
       </Text>
       {otherCount > 0 && <Text isEmphasized style={{ color }}>{`+${otherCount}`}</Text>}
       <Icon name="chevron-right" style={{ color }} />

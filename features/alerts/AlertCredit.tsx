@@ -2,9 +2,10 @@ import type { AlertSource } from '@copriti/core/alerts';
 import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
+import { SPACING } from '@/theme';
 
 const SOURCE_URLS: Record<AlertSource, string> = {
   dpc: 'https://mappe.protezionecivile.gov.it/it/mappe-rischi/bollettino-di-criticita/',
@@ -31,7 +32,7 @@ export function AlertSourceLink({ source }: { source: AlertSource }): ReactNode 
 export function AlertCredit({ source }: { source: AlertSource }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View>
+    <View style={styles.credit}>
       <AlertSourceLink source={source} />
       <Text variant="caption" color="textSecondary">
         {t(`alerts.issuer.${source}.credit`)}
@@ -44,3 +45,7 @@ export function AlertCredit({ source }: { source: AlertSource }): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  credit: { gap: SPACING.sm },
+});
