@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Clock, EpochMs } from '@copriti/core/time';
 import type { Logger } from 'pino';
@@ -23,6 +24,8 @@ export interface JobRunner {
 export function createJobRunner(jobs: Job[], { clock, logger }: { clock: Clock; logger: Logger }): JobRunner {
   const lastSuccessTimes = new Map<string, EpochMs | null>(jobs.map((job) => [job.name, null]));
   const stopController = new AbortController();
+  // Each sleeping job holds one listener, and Node warns above 10.
+  setMaxListeners(jobs.length, stopController.signal);
   let loops: Promise<void>[] = [];
 
   async function runJob(job: Job): Promise<void> {
