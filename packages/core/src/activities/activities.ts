@@ -108,3 +108,7 @@ export const ACTIVITIES: Record<ActivityKey, ActivityRules> = {
     needsSnow: true,
   },
 };
+
+export function isNightActivity(activityKey: ActivityKey): boolean {
+  return ACTIVITIES[activityKey].window === 'night';
+}

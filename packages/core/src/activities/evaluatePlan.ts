@@ -35,13 +35,10 @@ export function evaluateDay(
   if (scoredHours.length === 0) return null;
 
   const passingHours = scoredHours.filter(({ failures }) => failures.length === 0).map(({ hour }) => hour);
-  const bestHours = findBestHours(
-    findHourRuns(passingHours, () => true),
-    rules,
-    date,
-  );
+  const passingRuns = findHourRuns(passingHours, () => true);
+  const bestHours = findBestHours(passingRuns, rules, date) ?? null;
   const verdict = getVerdict(bestHours?.hours.length ?? 0, rules.minDryHours);
-  return { date, verdict, bestHours: bestHours && verdict !== 'no' ? bestHours : null, scoredHours };
+  return { date, verdict, bestHours: verdict === 'no' ? null : bestHours, passingRuns, scoredHours };
 }
 
 function findBestDay(days: readonly ActivityDay[]): ActivityDay | undefined {

@@ -1,4 +1,4 @@
-export { ACTIVITIES, ACTIVITY_KEYS, type ActivityKey } from './activities';
+export { ACTIVITIES, ACTIVITY_KEYS, type ActivityKey, isNightActivity } from './activities';
 export { evaluatePlan } from './evaluatePlan';
 export * from './renderOutingPush';
 export * from './renderPlanSentence';

@@ -24,8 +24,7 @@ interface SuggestionRules {
   fitsPlace?: (place: Place) => boolean;
 }
 
-/** `null`: she answers when asked, but never proposes it. */
-const SUGGESTION_RULES: Record<ActivityKey, SuggestionRules | null> = {
+const SUGGESTION_RULES: Record<ActivityKey, SuggestionRules> = {
   dogWalk: {},
   walk: {},
   running: {},
@@ -42,7 +41,7 @@ const SUGGESTION_RULES: Record<ActivityKey, SuggestionRules | null> = {
     months: [5, 6, 7, 8, 9, 10],
     fitsPlace: (place) => place.elevationM >= HIKING_MIN_ELEVATION_M,
   },
-  motorbike: null,
+  motorbike: { outing: 'weekend', months: [5, 6, 9] },
   beach: { outing: 'anyDay', months: [6, 7, 8, 9], fitsPlace: isNearCoast },
   skiing: {
     outing: 'anyDay',
@@ -62,14 +61,14 @@ function isWeekend(date: CalendarDate): boolean {
 
 function fitsPlaceAndDate(activityKey: ActivityKey, place: Place, date: CalendarDate): boolean {
   const rules = SUGGESTION_RULES[activityKey];
-  if (!rules || (rules.outing === 'weekend' && !isWeekend(date))) return false;
+  if (rules.outing === 'weekend' && !isWeekend(date)) return false;
   return (
     (rules.months?.includes(new Date(date).getUTCMonth() + 1) ?? true) && (rules.fitsPlace?.(place) ?? true)
   );
 }
 
 function isOuting({ activityKey }: ActivitySuggestion): boolean {
-  return SUGGESTION_RULES[activityKey]?.outing !== undefined;
+  return SUGGESTION_RULES[activityKey].outing !== undefined;
 }
 
 function isSunny({ bestHours }: ActivitySuggestion): boolean {
@@ -82,7 +81,7 @@ function findCandidate(
   conditions: ActivityConditions,
 ): ActivitySuggestion | null {
   const day = evaluateDay(activityKey, date, conditions);
-  if (day?.verdict !== 'good' || !day.bestHours) return null;
+  if (day?.verdict !== 'good' || !day.bestHours || getRomeDate(day.bestHours.start) !== date) return null;
 
   const candidate = { activityKey, bestHours: day.bestHours };
   const isPremature =

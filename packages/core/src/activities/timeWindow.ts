@@ -10,7 +10,7 @@ import {
   MINUTE_MS,
   toEpochMs,
 } from '../time';
-import { ACTIVITIES, type ActivityKey, type ActivityRules, type TimeWindow } from './activities';
+import { type ActivityKey, type ActivityRules, isNightActivity, type TimeWindow } from './activities';
 import type { DateRange } from './types';
 
 const HOURS_PER_DAY = 24;
@@ -58,7 +58,7 @@ export function getWindowHours(rules: ActivityRules, forecast: Forecast, date: C
 export function getPlannableRange(activityKey: ActivityKey, now: EpochMs): DateRange {
   const today = getRomeDate(now);
   const toDate = addDays(today, FORECAST_DAY_COUNT - 1);
-  if (ACTIVITIES[activityKey].window !== 'night') return { fromDate: getAdviceDate(now), toDate };
+  if (!isNightActivity(activityKey)) return { fromDate: getAdviceDate(now), toDate };
 
   const yesterday = addDays(today, -1);
   return {

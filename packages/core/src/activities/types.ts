@@ -48,6 +48,7 @@ export interface ActivityDay {
   verdict: ActivityVerdict;
   /** `null` when `verdict` is `no`. */
   bestHours: HourRun | null;
+  passingRuns: HourRun[];
   /** The hours of the activity's time window. */
   scoredHours: ScoredHour[];
 }

@@ -1,0 +1,1 @@
+export { SavedPlansScreen as default } from '@/features/plans/SavedPlansScreen';

@@ -1,0 +1,72 @@
+import type { Page } from '@playwright/test';
+import { PLACE_IDS } from '@/test/placeIds';
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+
+const LAUNDRY_PATH = `/activity/laundry?placeId=${PLACE_IDS.bologna}`;
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name }).click();
+}
+
+test('plans: list, search and results', async ({ openApp, page }) => {
+  await openApp({ path: '/plans' });
+  await expect(page.getByText('Today in Bologna')).toBeVisible();
+  await captureScreen(page, 'plans');
+  await captureScreen(page, 'plans-scrolled', { isScrolled: true });
+
+  await page.getByRole('searchbox').fill('uncinetto');
+  await captureScreen(page, 'plans-no-match');
+  for (const { name, query, activity } of [
+    { name: 'good', query: 'panni', activity: /^Laundry/ },
+    { name: 'night', query: 'stars', activity: /^Stargazing/ },
+    { name: 'fair', query: 'trip today', activity: /^Day trip/ },
+    { name: 'no', query: 'sunset today', activity: /^Sunset/ },
+  ]) {
+    await page.getByRole('searchbox').fill(query);
+    await pressButton(page, activity);
+    await captureScreen(page, `plan-${name}`);
+    await pressButton(page, 'Back');
+  }
+});
+
+test('plans: saved, offline and ended', async ({ openApp, page, context, server }) => {
+  await openApp({ path: '/saved-plans' });
+  await expect(page.getByText('Nothing planned yet')).toBeVisible();
+  await captureScreen(page, 'saved-plans-empty');
+
+  await pressButton(page, 'Pick an activity');
+  for (const query of ['Cycling today', 'Beach', 'Sunset', 'Laundry']) {
+    await page.getByRole('searchbox').fill(query);
+    await pressButton(page, `${query.replace(' today', '')},`);
+    await pressButton(page, 'Save and remind me');
+    await expect(page.getByRole('switch', { name: 'Reminder' })).toBeChecked();
+    await page.goBack();
+  }
+  await pressButton(page, 'Saved plans');
+  await context.setOffline(true);
+  await server.advanceClock(24 * 60);
+  await page.reload();
+  await expect(page.getByText(/ended 18 March/)).toBeVisible();
+  await captureScreen(page, 'saved-plans');
+  await pressButton(page, /^Laundry/);
+  await captureScreen(page, 'plan-saved-old');
+});
+
+test('plans: reminder without permission', async ({ openApp, page }) => {
+  await openApp({ path: LAUNDRY_PATH, pushPermission: 'denied' });
+  await pressButton(page, 'Save and remind me');
+  await expect(page.getByText('Your plan is saved all the same')).toBeVisible();
+  await captureScreen(page, 'plan-no-permission');
+});
+
+for (const [name, path] of Object.entries({ plans: '/plans', plan: LAUNDRY_PATH })) {
+  test(`${name}: loading, then an error`, async ({ openApp, page }) => {
+    await page.route('**/forecast?*', () => {});
+    await openApp({ path });
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await captureScreen(page, `${name}-loading`);
+    await expect(page.getByRole('heading', { name: 'Forecast not available' })).toBeVisible();
+    await captureScreen(page, `${name}-error`);
+  });
+}

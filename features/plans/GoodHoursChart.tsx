@@ -1,0 +1,89 @@
+import {
+  ACTIVITIES,
+  type ActivityDay,
+  type PlanResult,
+  type ScoredHour,
+  WINDOW_BOUNDS,
+} from '@copriti/core/activities';
+import { getRomeHour } from '@copriti/core/time';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { HourBar, HourBarAxis } from '@/components/HourBar';
+import { Icon } from '@/components/Icon';
+import { SectionLabel } from '@/components/SectionLabel';
+import { Text } from '@/components/Text';
+import { useFontScale } from '@/contexts/useFontScale';
+import { useFormatters } from '@/contexts/useFormatters';
+import { type ColorName, SPACING } from '@/theme';
+import { useFormatHourRange } from '../today/useFormatHourRange';
+
+const DAY_COLUMN_WIDTH = 56;
+const LEGEND_COLORS = ['success', 'rain', 'danger'] as const;
+
+function getSegmentColor(scoredHour: ScoredHour | undefined): ColorName {
+  if (!scoredHour || scoredHour.failures.includes('past')) return 'surface';
+  const { failures } = scoredHour;
+  if (failures.length === 0) return 'success';
+  if (failures.includes('alert') || failures.includes('storm')) return 'danger';
+  return failures.includes('rain') || failures.includes('snowfall') ? 'rain' : 'divider';
+}
+
+export function GoodHoursChart({
+  result: { activityKey, days, bestDay },
+}: {
+  result: PlanResult;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatDayName } = useFormatters();
+  const formatHourRange = useFormatHourRange();
+  const dayColumnWidth = DAY_COLUMN_WIDTH * useFontScale('body');
+  const { startHour, endHour } = WINDOW_BOUNDS[ACTIVITIES[activityKey].window];
+  const hoursOfDay = Array.from({ length: endHour - startHour }, (_, index) => (startHour + index) % 24);
+  const usedColors = days.flatMap((day) => day.scoredHours.map(getSegmentColor));
+
+  function getSegmentColors({ scoredHours }: ActivityDay): ColorName[] {
+    return hoursOfDay.map((hourOfDay) =>
+      getSegmentColor(scoredHours.find(({ hour }) => getRomeHour(hour.time) === hourOfDay)),
+    );
+  }
+
+  function describeDay({ date, passingRuns }: ActivityDay): string {
+    const ranges = passingRuns.map(formatHourRange).join(', ');
+    return `${formatDayName(date, 'long')}: ${ranges || t('plans.chart.none')}`;
+  }
+
+  return (
+    <View style={styles.chart}>
+      <SectionLabel label={t('plans.chart.title')} />
+      {days.map((day) => (
+        <View key={day.date} accessible aria-label={describeDay(day)} style={styles.row}>
+          <Text isEmphasized={day === bestDay && day.verdict !== 'no'} style={{ width: dayColumnWidth }}>
+            {formatDayName(day.date, 'short')}
+          </Text>
+          <View style={styles.bar}>
+            <HourBar segmentColors={getSegmentColors(day)} />
+          </View>
+        </View>
+      ))}
+      <View style={[styles.axis, { marginLeft: dayColumnWidth }]}>
+        <HourBarAxis startHour={startHour} endHour={endHour} />
+      </View>
+      <View aria-hidden style={styles.legend}>
+        {LEGEND_COLORS.filter((color) => usedColors.includes(color)).map((color) => (
+          <Text key={color} variant="caption" color="textSecondary">
+            <Icon name="square-rounded" size={13} color={color} /> {t(`plans.chart.legend.${color}`)}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  bar: { flex: 1 },
+  axis: { marginTop: -SPACING.sm },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+});

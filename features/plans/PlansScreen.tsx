@@ -1,0 +1,49 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ChoiceRow } from '@/components/Choices';
+import { Screen } from '@/components/Screen';
+import { useNow } from '@/contexts/NowContext';
+import { SCREEN_PADDING } from '@/theme';
+import { NoTownState } from '../places/NoTownState';
+import { useSelectedTown } from '../places/useUserTowns';
+import { SunnyTripView } from '../trips/SunnyTripView';
+import { ActivitiesView } from './ActivitiesView';
+import { hasPlanEnded } from './planRange';
+import { usePlans } from './usePlans';
+
+const VIEWS = ['activities', 'trip'] as const;
+
+export function PlansScreen({ view }: { view: (typeof VIEWS)[number] }): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const now = useNow();
+  const town = useSelectedTown();
+  const hasActivePlan = usePlans()?.some((plan) => !hasPlanEnded(plan, now));
+  const activitiesView = town ? <ActivitiesView town={town} /> : <NoTownState />;
+
+  return (
+    <Screen
+      title={t('common.tabs.plans')}
+      trailingAction={{
+        icon: hasActivePlan ? 'bell-badge-outline' : 'bell-outline',
+        label: t('plans.saved.title'),
+        onPress: () => router.push('/saved-plans'),
+      }}
+    >
+      <View style={styles.views}>
+        <ChoiceRow
+          choices={VIEWS.map((value) => ({ value, label: t(`plans.views.${value}`) }))}
+          selectedValue={view}
+          onSelect={(value) => router.setParams({ view: value })}
+        />
+      </View>
+      {view === 'trip' ? <SunnyTripView /> : activitiesView}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  views: { paddingHorizontal: SCREEN_PADDING },
+});

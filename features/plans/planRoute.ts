@@ -1,0 +1,21 @@
+import { ACTIVITY_KEYS } from '@copriti/core/activities';
+import type { Href } from 'expo-router';
+import { z } from 'zod';
+
+const optionalDateSchema = z.iso.date().optional().catch(undefined);
+
+export const planParametersSchema = z.object({
+  activityKey: z.enum(ACTIVITY_KEYS),
+  placeId: z.string(),
+  fromDate: optionalDateSchema,
+  toDate: optionalDateSchema,
+});
+
+export function getPlanRoute({
+  activityKey,
+  placeId,
+  fromDate,
+  toDate,
+}: z.output<typeof planParametersSchema>): Href {
+  return { pathname: '/activity/[activityKey]', params: { activityKey, placeId, fromDate, toDate } };
+}

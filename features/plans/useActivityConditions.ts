@@ -1,0 +1,21 @@
+import type { ActivityConditions } from '@copriti/core/activities';
+import type { Forecast } from '@copriti/core/forecast';
+import type { Place } from '@copriti/core/places';
+import { useNow } from '@/contexts/NowContext';
+import type { CachedQuery } from '@/contexts/useCachedQuery';
+import { useForecast } from '../forecast/useForecast';
+import { useRainOutlook } from '../nowcast/useRainOutlook';
+
+interface ActivityConditionsQuery {
+  forecastQuery: CachedQuery<Forecast>;
+  /** `null` without a forecast. */
+  conditions: ActivityConditions | null;
+}
+
+export function useActivityConditions(place: Place): ActivityConditionsQuery {
+  const now = useNow();
+  const forecastQuery = useForecast(place);
+  const imminentRain = useRainOutlook(place)?.imminentRain;
+  const { entry } = forecastQuery;
+  return { forecastQuery, conditions: entry && { forecast: entry.data, now, imminentRain } };
+}
