@@ -53,6 +53,29 @@ test('plans: saved, offline and ended', async ({ openApp, page, context, server 
   await captureScreen(page, 'plan-saved-old');
 });
 
+test('plans: ruled out by an alert', async ({ openApp, page }) => {
+  await openApp({ scenario: 'orange-alert', path: '/plans' });
+  await page.getByRole('searchbox').fill('hiking today');
+  await pressButton(page, /^Hiking/);
+  await expect(page.getByTestId('alert-banner')).toBeVisible();
+  await captureScreen(page, 'plan-alert');
+});
+
+test('plans: suggestions and the Friday toggle', async ({ openApp, page }) => {
+  await openApp({ path: `/place/${PLACE_IDS.bologna}/week`, pushPermission: 'granted' });
+  await expect(page.getByLabel(/^Worth doing/).first()).toBeVisible();
+  await captureScreen(page, 'week-suggestions');
+
+  await pressButton(page, 'Back');
+  await page.getByLabel(/^Today I’d suggest/).evaluate((element) => element.scrollIntoView());
+  await captureScreen(page, 'today-suggestion');
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await pressButton(page, /^Notifications/);
+  await page.getByRole('switch', { name: 'Saturday outing' }).click();
+  await captureScreen(page, 'notifications-outing');
+});
+
 test('plans: reminder without permission', async ({ openApp, page }) => {
   await openApp({ path: LAUNDRY_PATH, pushPermission: 'denied' });
   await pressButton(page, 'Save and remind me');

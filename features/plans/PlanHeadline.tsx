@@ -29,8 +29,8 @@ export function PlanHeadline({ result: { activityKey, bestDay } }: { result: Pla
 
   function getHeadline(): string {
     if (!bestHours) return t('plans.result.noHeadline');
-    const day =
-      isNightActivity(activityKey) && date <= today ? t('plans.result.tonight') : formatDayTitle(date);
+    const isTonight = isNightActivity(activityKey) && date <= today;
+    const day = isTonight ? t('plans.result.tonight') : formatDayTitle(getRomeDate(bestHours.start));
     const span = { start: getRomeHour(bestHours.start), end: getRomeHour(bestHours.end) || END_OF_DAY_HOUR };
     return `${day},\n${t('plans.hourSpan', span)}`;
   }

@@ -1,4 +1,4 @@
-import { createForecast } from '@copriti/core/testing';
+import { createAlert, createAlertReport, createForecast } from '@copriti/core/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { TestDeviceOptions } from '@/test/createTestDevice';
 import { PLACE_IDS } from '@/test/placeIds';
@@ -56,6 +56,17 @@ it.each(['&fromDate=0001-01-01&toDate=9999-12-31', '&fromDate=soon&toDate=2027-0
     expect(screen.getByLabelText('Until, Wednesday')).toBeOnTheScreen();
   },
 );
+
+it('shows the alert that rules the plan out', async () => {
+  await renderLaundryPlan('&toDate=2027-04-15', {
+    routes: {
+      'GET /forecast': () => createForecast(),
+      'GET /alerts': () => createAlertReport([createAlert()]),
+    },
+  });
+  expect(await screen.findByTestId('alert-banner')).toBeOnTheScreen();
+  expect(screen.getByTestId('plan-sentence')).toHaveTextContent(/^There’s an official alert/);
+});
 
 it('says when the requested days have passed', async () => {
   await renderLaundryPlan('&fromDate=2027-04-10&toDate=2027-04-10');

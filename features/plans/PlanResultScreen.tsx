@@ -13,6 +13,8 @@ import { TextButton } from '@/components/TextButton';
 import { useNow } from '@/contexts/NowContext';
 import { useIsLargeText } from '@/contexts/useFontScale';
 import { useSettings } from '@/contexts/useSettings';
+import { AlertBanner } from '../alerts/AlertBanner';
+import { AlertCheckNotice } from '../alerts/AlertCheckNotice';
 import { ForecastFooter } from '../forecast/ForecastFooter';
 import { GoodHoursChart } from './GoodHoursChart';
 import { PlanControls } from './PlanControls';
@@ -33,7 +35,7 @@ export function PlanResultScreen({ request, place }: { request: PlanRequest; pla
   const now = useNow();
   const isLargeText = useIsLargeText();
   const getDeleteAction = useDeletePlanAction();
-  const { forecastQuery, conditions } = useActivityConditions(place);
+  const { forecastQuery, alertStatus, conditions } = useActivityConditions(place);
 
   const { activityKey } = request;
   const range = getRemainingRange(request, now);
@@ -44,6 +46,7 @@ export function PlanResultScreen({ request, place }: { request: PlanRequest; pla
     title: t(`plans.activities.${activityKey}`),
     trailingAction: plan && getDeleteAction(plan),
   };
+  // The key keeps an open chooser mounted when the forecast arrives.
   const controls = <PlanControls key="controls" activityKey={activityKey} place={place} range={range} />;
 
   if (!result) {
@@ -69,6 +72,11 @@ export function PlanResultScreen({ request, place }: { request: PlanRequest; pla
     <Screen {...screenProps} hasBackButton footer={!isLargeText && actions}>
       <ScrollContent isRefreshable>
         <StaleDataNotice query={forecastQuery} />
+        {result.reason === 'alert' ? (
+          <AlertBanner place={place} />
+        ) : (
+          <AlertCheckNotice status={alertStatus} />
+        )}
         {hasPlanEnded(request, now) && <Notice icon="history" message={t('plans.result.ended')} />}
         <PlanHeadline result={result} />
         <Text testID="plan-sentence" variant="headline">

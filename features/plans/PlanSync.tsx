@@ -2,6 +2,7 @@ import { evaluatePlan } from '@copriti/core/activities';
 import type { Place } from '@copriti/core/places';
 import { type ReactNode, useEffect } from 'react';
 import { useNow } from '@/contexts/NowContext';
+import { useAlerts } from '../alerts/useAlerts';
 import { useForecast } from '../forecast/useForecast';
 import { usePushPermission } from '../notifications/usePushPermission';
 import { usePlace } from '../places/usePlace';
@@ -20,9 +21,11 @@ interface WatcherProps {
 function OutcomeWatcher({ plan, place, canNotify }: WatcherProps & { place: Place }): ReactNode {
   const now = useNow();
   const forecast = useForecast(place).entry?.data;
+  const alerts = useAlerts(place);
   const updateOutcome = usePlanMutation(updatePlanOutcome);
 
-  const result = forecast && evaluatePlan(plan.activityKey, getRemainingRange(plan, now), { forecast, now });
+  const result =
+    forecast && evaluatePlan(plan.activityKey, getRemainingRange(plan, now), { forecast, now, alerts });
   const { verdict, bestStart } = result ? getPlanOutcome(result) : plan;
   const reminderAt = plan.reminder && canNotify ? getReminderTime(bestStart, plan.reminderAt, now) : null;
 

@@ -1,5 +1,3 @@
-import type { Place } from '@copriti/core/places';
-import type { CalendarDate } from '@copriti/core/time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,12 +6,12 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { SPACING } from '@/theme';
 import { ActivityIcon } from './ActivityIcon';
-import { useSuggestion } from './useSuggestion';
+import { type SuggestionProps, useSuggestion } from './useSuggestion';
 
 /** What `date` is worth doing, for a row of Week. Renders nothing when the weather suits no activity. */
-export function SuggestionLink({ place, date }: { place: Place; date: CalendarDate }): ReactNode {
+export function SuggestionLink(props: SuggestionProps): ReactNode {
   const { t } = useTranslation();
-  const suggestion = useSuggestion(place, date);
+  const suggestion = useSuggestion(props);
   if (!suggestion) return null;
 
   const activity = t(`plans.suggestion.activities.${suggestion.activityKey}`);

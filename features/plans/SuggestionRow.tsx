@@ -1,5 +1,3 @@
-import { getAdviceDate } from '@copriti/core/advice';
-import type { Place } from '@copriti/core/places';
 import { getRomeDate, getRomeHour, toEpochMs } from '@copriti/core/time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,18 +8,17 @@ import { Touchable } from '@/components/Touchable';
 import { useNow } from '@/contexts/NowContext';
 import { SPACING } from '@/theme';
 import { ActivityIcon } from './ActivityIcon';
-import { useSuggestion } from './useSuggestion';
+import { type SuggestionProps, useSuggestion } from './useSuggestion';
 
 /** Today's suggested activity. Renders nothing when the weather suits none. */
-export function SuggestionRow({ place }: { place: Place }): ReactNode {
+export function SuggestionRow(props: SuggestionProps): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const date = getAdviceDate(now);
-  const suggestion = useSuggestion(place, date);
+  const suggestion = useSuggestion(props);
   if (!suggestion) return null;
 
   const { activityKey, bestHours, openResult } = suggestion;
-  const label = t(date === getRomeDate(now) ? 'plans.suggestion.today' : 'plans.suggestion.tomorrow');
+  const label = t(props.date === getRomeDate(now) ? 'plans.suggestion.today' : 'plans.suggestion.tomorrow');
   const text = t(toEpochMs(bestHours.start) <= now ? 'plans.suggestion.now' : 'plans.suggestion.later', {
     activity: t(`plans.suggestion.activities.${activityKey}`),
     hour: getRomeHour(bestHours.start),

@@ -1,18 +1,22 @@
 import { createForecast, createPlace, getTestTime } from '@copriti/core/testing';
-import { MINUTE_MS, SECOND_MS } from '@copriti/core/time';
+import { SECOND_MS } from '@copriti/core/time';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { TestDevice, TestDeviceOptions } from '@/test/createTestDevice';
 import { PLACE_IDS } from '@/test/placeIds';
 import { advanceTime, launchApp, renderApp } from '@/test/renderApp';
-import { deleteSavedPlace } from '../places/savedPlaceRepository';
 import { listPlans } from './planRepository';
 
 const SATURDAY_RANGE = 'fromDate=2027-04-17&toDate=2027-04-17';
 
+/** Effects run after each `advanceTime`: the first pass stores the outcome, the second schedules reminders. */
+async function flushPlanSync() {
+  await advanceTime(SECOND_MS);
+  await advanceTime(SECOND_MS);
+}
+
 async function pressButton(label: string) {
   fireEvent.press(await screen.findByLabelText(label));
-  await advanceTime(SECOND_MS);
-  await advanceTime(SECOND_MS);
+  await flushPlanSync();
 }
 
 /** Saves laundry on Saturday, whose best hours start at 10:00. */
@@ -37,7 +41,7 @@ async function restartApp(
   await whileClosed();
   jest.setSystemTime(now);
   await launchApp(device, url);
-  await advanceTime(SECOND_MS);
+  await flushPlanSync();
 }
 
 it('schedules a reminder without a verdict, an hour before the best start', async () => {
@@ -71,7 +75,6 @@ it('saves the plan and explains when permission is denied', async () => {
 it('schedules the reminder once permission is granted in the system settings', async () => {
   const { device, pushGateway, listReminders } = await savePlan({ pushPermission: 'denied' });
   await restartApp(device, { whileClosed: () => pushGateway.setPermission('granted') });
-  await advanceTime(SECOND_MS);
   expect(listReminders()).toHaveLength(1);
 });
 
@@ -84,8 +87,10 @@ it.each([
     const { device, database, listReminders } = await savePlan();
     device.network.routes['GET /forecast'] = () =>
       createForecast({ overrideHour: ({ hourOfDay }) => ({ precipProb: hourOfDay < rainEndHour ? 80 : 0 }) });
-    await advanceTime(16 * MINUTE_MS);
-    await advanceTime(SECOND_MS);
+    jest.setSystemTime(getTestTime('09:00'));
+    act(() => device.network.setOnline(false));
+    act(() => device.network.setOnline(true));
+    await flushPlanSync();
     expect(await listPlans(database)).toMatchObject([{ verdict }]);
     expect(listReminders().map((reminder) => reminder.time)).toEqual(expectedTimes);
   },
@@ -94,7 +99,6 @@ it.each([
 it('rewords the reminder when the language changes', async () => {
   const { settingsStore, listReminders } = await savePlan();
   await act(() => settingsStore.updateSettings({ language: 'it' }));
-  await advanceTime(SECOND_MS);
   expect(listReminders()).toMatchObject([{ title: 'Stendere il bucato' }]);
 });
 
@@ -109,20 +113,20 @@ it("deletes a saved place's plans and reminders with it", async () => {
   const { device, database, listReminders } = await savePlan({
     placeIds: [PLACE_IDS.roma, PLACE_IDS.bologna],
   });
-  await restartApp(device, { whileClosed: () => deleteSavedPlace(database, PLACE_IDS.bologna) });
+  await restartApp(device, { url: '/places' });
+  for (const label of ['Edit', 'Delete Bologna', 'Delete']) await pressButton(label);
   expect(await listPlans(database)).toEqual([]);
   expect(listReminders()).toEqual([]);
 });
 
 it('saves a plan for the follow-me entry under its town', async () => {
-  const currentPlace = createPlace({
-    id: 'current',
-    kind: 'current',
-    name: 'Modena',
-    lat: 44.65,
-    lon: 10.93,
+  const position = { lat: 44.65, lon: 10.93 };
+  const currentPlace = createPlace({ id: 'current', kind: 'current', name: 'Modena', ...position });
+  const { database } = await savePlan({
+    placeId: 'current',
+    position,
+    settings: { followMe: true, currentPlace },
   });
-  const { database } = await savePlan({ placeId: 'current', settings: { followMe: true, currentPlace } });
   expect(await listPlans(database)).toMatchObject([{ placeId: PLACE_IDS.modena }]);
 });
 

@@ -3,11 +3,13 @@ import type { Forecast } from '@copriti/core/forecast';
 import type { Place } from '@copriti/core/places';
 import { useNow } from '@/contexts/NowContext';
 import type { CachedQuery } from '@/contexts/useCachedQuery';
+import { type AlertCheckStatus, useAlertCheck } from '../alerts/useAlerts';
 import { useForecast } from '../forecast/useForecast';
 import { useRainOutlook } from '../nowcast/useRainOutlook';
 
 interface ActivityConditionsQuery {
   forecastQuery: CachedQuery<Forecast>;
+  alertStatus: AlertCheckStatus;
   /** `null` without a forecast. */
   conditions: ActivityConditions | null;
 }
@@ -15,7 +17,12 @@ interface ActivityConditionsQuery {
 export function useActivityConditions(place: Place): ActivityConditionsQuery {
   const now = useNow();
   const forecastQuery = useForecast(place);
+  const { alerts, status: alertStatus } = useAlertCheck(place);
   const imminentRain = useRainOutlook(place)?.imminentRain;
   const { entry } = forecastQuery;
-  return { forecastQuery, conditions: entry && { forecast: entry.data, now, imminentRain } };
+  return {
+    forecastQuery,
+    alertStatus,
+    conditions: entry && { forecast: entry.data, now, alerts, imminentRain },
+  };
 }

@@ -1,15 +1,25 @@
+import { isTown } from '@copriti/core/activities';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { PlaceLoader } from '@/features/places/PlaceLoader';
 import { PlanResultScreen } from '@/features/plans/PlanResultScreen';
 import { planParametersSchema } from '@/features/plans/planRoute';
 
+/** Skiing aside, a mountain site is judged by the stricter rules of Peak detail. */
 export default function PlanResultRoute(): ReactNode {
   const parameters = planParametersSchema.safeParse(useLocalSearchParams()).data;
   if (!parameters) return <Redirect href="/plans" />;
+
+  const { activityKey, placeId, fromDate } = parameters;
   return (
-    <PlaceLoader placeId={parameters.placeId}>
-      {(place) => <PlanResultScreen request={parameters} place={place} />}
+    <PlaceLoader placeId={placeId}>
+      {(place) =>
+        isTown(place) || activityKey === 'skiing' ? (
+          <PlanResultScreen request={parameters} place={place} />
+        ) : (
+          <Redirect href={{ pathname: '/site/[placeId]', params: { placeId, date: fromDate } }} />
+        )
+      }
     </PlaceLoader>
   );
 }

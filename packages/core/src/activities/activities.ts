@@ -85,7 +85,7 @@ export const ACTIVITIES: Record<ActivityKey, ActivityRules> = {
     needsDark: true,
     needsClearSky: true,
   },
-  dayTrip: { window: 'day', minDryHours: 6, maxPrecipProb: 25, minTemp: 2, maxTemp: 34, maxWind: 35 },
+  dayTrip: { window: 'day', minDryHours: 6, maxPrecipProb: 20, minTemp: 2, maxTemp: 34, maxWind: 35 },
   picnic: { window: 'day', minDryHours: 3, maxPrecipProb: 15, minTemp: 16, maxTemp: 31, maxWind: 20 },
   hiking: { window: 'day', minDryHours: 5, maxPrecipProb: 20, minTemp: 0, maxTemp: 29, maxWind: 30 },
   motorbike: { window: 'day', minDryHours: 4, maxPrecipProb: 15, minTemp: 8, maxTemp: 35, maxWind: 30 },

@@ -148,6 +148,15 @@ describe('days', () => {
     expect(result.bestDay.date).toBe(addDays(TEST_DATE, 1));
   });
 
+  it('prefers a dry day to an earlier one that just fits before the rain', () => {
+    const result = evaluateActivity('laundry', {
+      dayCount: 2,
+      overrideHour: ({ dayIndex, hourOfDay }) => (dayIndex === 0 && hourOfDay >= 14 ? RAIN : {}),
+    });
+    expect(result.days[0]?.verdict).toBe('good');
+    expect(result.bestDay.date).toBe(addDays(TEST_DATE, 1));
+  });
+
   it('names the next day that works after a no', () => {
     const result = evaluateActivity('picnic', {
       dayCount: 2,

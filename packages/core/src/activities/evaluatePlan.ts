@@ -16,6 +16,7 @@ import {
 } from './types';
 
 const VERDICT_RANKS: Record<ActivityVerdict, number> = { no: 0, fair: 1, good: 2 };
+const MARGIN_HOUR_COUNT = 2;
 
 function getVerdict(passingHourCount: number, minDryHours: number): ActivityVerdict {
   if (passingHourCount >= minDryHours) return 'good';
@@ -41,8 +42,18 @@ export function evaluateDay(
   return { date, verdict, bestHours: verdict === 'no' ? null : bestHours, passingRuns, scoredHours };
 }
 
-function findBestDay(days: readonly ActivityDay[]): ActivityDay | undefined {
-  return findMaxBy(days, (day) => VERDICT_RANKS[day.verdict]);
+/** Whether a good day would stay good if its bad weather came somewhat earlier or later. */
+function hasMargin(activityKey: ActivityKey, { verdict, passingRuns, scoredHours }: ActivityDay): boolean {
+  if (verdict !== 'good') return false;
+  return (
+    passingRuns.some((run) => run.hours.length >= ACTIVITIES[activityKey].minDryHours + MARGIN_HOUR_COUNT) ||
+    scoredHours.flatMap(({ failures }) => failures).every((failure) => failure === 'past')
+  );
+}
+
+/** The earliest day with the best verdict. A good day with a margin ranks above one without. */
+function findBestDay(activityKey: ActivityKey, days: readonly ActivityDay[]): ActivityDay | undefined {
+  return findMaxBy(days, (day) => VERDICT_RANKS[day.verdict] + Number(hasMargin(activityKey, day)));
 }
 
 /** The rule that fails most hours, or `past` when the weather fails none. */
@@ -65,7 +76,7 @@ export function evaluatePlan(
     dates.flatMap((date) => evaluateDay(activityKey, date, conditions) ?? []);
 
   const days = evaluateDates(listDates(fromDate, toDate));
-  const bestDay = findBestDay(days);
+  const bestDay = findBestDay(activityKey, days);
   if (!bestDay) return null;
 
   const result = { activityKey, days, bestDay, reason: null, nextDate: null };
@@ -73,6 +84,7 @@ export function evaluatePlan(
   if (bestDay.verdict === 'fair') return { ...result, reason: findMainFailure([bestDay]) };
 
   const laterDates = conditions.forecast.days.map((day) => day.date).filter((date) => date > toDate);
-  const nextDay = findBestDay(evaluateDates(laterDates).filter((day) => day.verdict !== 'no'));
+  const usableDays = evaluateDates(laterDates).filter((day) => day.verdict !== 'no');
+  const nextDay = findBestDay(activityKey, usableDays);
   return { ...result, reason: findMainFailure(days), nextDate: nextDay?.date ?? null };
 }

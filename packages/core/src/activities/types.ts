@@ -57,10 +57,10 @@ export interface PlanResult {
   activityKey: ActivityKey;
   /** The days of the range that the forecast covers. */
   days: ActivityDay[];
-  /** The earliest of `days` with the best verdict. Its verdict is the plan's. */
+  /** Its verdict is the plan's. */
   bestDay: ActivityDay;
   /** Why the verdict is not `good`; `null` when it is. */
   reason: FailureReason | null;
-  /** After a `no`: the earliest good day after the range, else the earliest fair one. */
+  /** After a `no`: the best good or fair day after the range. */
   nextDate: CalendarDate | null;
 }
