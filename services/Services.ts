@@ -7,6 +7,7 @@ import type { Locator } from './location/Locator';
 import type { DateTimePicker } from './pickers/DateTimePicker';
 import type { PlaceCatalog } from './places/placeCatalog';
 import type { PushGateway } from './push/PushGateway';
+import type { ReminderScheduler } from './reminders/ReminderScheduler';
 import type { SettingsStore } from './settings/settingsStore';
 
 /** Everything outside React that screens depend on. An entry point or a test constructs it. */
@@ -22,5 +23,6 @@ export interface Services {
   locator: Locator;
   placeCatalog: PlaceCatalog;
   pushGateway: PushGateway;
+  reminderScheduler: ReminderScheduler;
   settingsStore: SettingsStore;
 }

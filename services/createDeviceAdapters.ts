@@ -1,9 +1,11 @@
+import { systemClock } from '@copriti/core/time';
 import { Appearance } from 'react-native';
 import type { Services } from './Services';
 import { createDeviceConnectivity } from './connectivity/deviceConnectivity';
 import { createDeviceLocator } from './location/deviceLocator';
 import type { DeviceStorage } from './openDeviceStorage';
 import { deviceDateTimePicker } from './pickers/deviceDateTimePicker';
+import { createDeviceReminderScheduler } from './reminders/deviceReminderScheduler';
 
 /** The services that need a phone. */
 export type DeviceAdapters = Omit<Services, keyof DeviceStorage | 'api' | 'apiUrl' | 'clock' | 'pushGateway'>;
@@ -14,5 +16,6 @@ export function createDeviceAdapters(): DeviceAdapters {
     connectivity: createDeviceConnectivity(),
     dateTimePicker: deviceDateTimePicker,
     locator: createDeviceLocator(),
+    reminderScheduler: createDeviceReminderScheduler(systemClock),
   };
 }

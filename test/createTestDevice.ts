@@ -1,6 +1,7 @@
 import { getTestTime } from '@copriti/core/testing';
 import { type EpochMs, systemClock } from '@copriti/core/time';
 import { createFakeLocator, type FakeLocator } from '@/dev/createFakeLocator';
+import { createFakeReminderScheduler } from '@/dev/createFakeReminderScheduler';
 import { createFakePushGateway } from '@/dev/push/createFakePushGateway';
 import { seedStorage } from '@/dev/seedStorage';
 import { textDateTimePicker } from '@/dev/textDateTimePicker';
@@ -49,6 +50,7 @@ export async function createTestDevice(options: TestDeviceOptions = {}) {
     dateTimePicker: textDateTimePicker,
     locator: createFakeLocator(options.position),
     pushGateway: createFakePushGateway(network.api, createMemoryStorage(), options.pushPermission),
+    reminderScheduler: createFakeReminderScheduler(),
   } satisfies Services;
   return { services, network };
 }

@@ -1,5 +1,6 @@
 import type { DeviceAdapters } from '@/services/createDeviceAdapters';
 import { createFakeLocator } from '../createFakeLocator';
+import { createFakeReminderScheduler } from '../createFakeReminderScheduler';
 import { getDevOptions } from '../devOptions';
 import { textDateTimePicker } from '../textDateTimePicker';
 import { browserConnectivity } from './browserConnectivity';
@@ -10,5 +11,6 @@ export function createBrowserAdapters(): DeviceAdapters {
     connectivity: browserConnectivity,
     dateTimePicker: textDateTimePicker,
     locator: createFakeLocator(getDevOptions().position),
+    reminderScheduler: createFakeReminderScheduler(),
   };
 }

@@ -14,6 +14,8 @@ import { StaleDataNotice } from '@/components/StaleDataNotice';
 import { useNow } from '@/contexts/NowContext';
 import { useSettings } from '@/contexts/useSettings';
 import { getPlaceLabel } from '../places/userPlaces';
+import { SuggestionLink } from '../plans/SuggestionLink';
+import { useActivityConditions } from '../plans/useActivityConditions';
 import { ForecastFooter } from './ForecastFooter';
 import { WeekRow } from './WeekRow';
 import { useForecast } from './useForecast';
@@ -21,6 +23,7 @@ import { useForecast } from './useForecast';
 function WeekList({ place, forecast }: { place: Place; forecast: Forecast }): ReactNode {
   const router = useRouter();
   const now = useNow();
+  const { conditions } = useActivityConditions(place);
   const days = getUpcomingDays(forecast, now);
   const sentences = getDaySentences(forecast, place.id, now, useSettings());
   return (
@@ -33,7 +36,9 @@ function WeekList({ place, forecast }: { place: Place; forecast: Forecast }): Re
           days={days}
           sentence={sentences[index] ?? ''}
           onPress={() => router.push(`/place/${place.id}/hours?date=${day.date}`)}
-        />
+        >
+          {conditions && <SuggestionLink place={place} date={day.date} conditions={conditions} />}
+        </WeekRow>
       ))}
     </View>
   );

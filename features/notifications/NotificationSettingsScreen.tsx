@@ -5,6 +5,7 @@ import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { SPACING } from '@/theme';
 import { MorningTipToggle } from '../morningTip/MorningTipToggle';
+import { FridayOutingToggle } from '../plans/FridayOutingToggle';
 import { NotificationToggle } from './NotificationToggle';
 import { PermissionNotice } from './PermissionNotice';
 import { RainSoonToggle } from './RainSoonToggle';
@@ -20,6 +21,7 @@ export function NotificationSettingsScreen(): ReactNode {
           <RainSoonToggle />
           <NotificationToggle kind="alert" description={t('alerts.toggleDescription')} />
           <MorningTipToggle />
+          <FridayOutingToggle />
         </View>
         <SamplePush />
       </ScrollContent>

@@ -1,5 +1,6 @@
 import type { PushData, PushKind } from '@copriti/core/notifications';
 import type { Href } from 'expo-router';
+import { getPlanRoute } from '../plans/planRoute';
 
 interface PushTarget extends PushData {
   /** Whether `placeId` is one of the user's towns, which the tabs then describe. */
@@ -15,6 +16,7 @@ export const PUSH_ROUTES: Record<PushKind, (target: PushTarget) => Href> = {
   rainSoon: getTodayRoute,
   alert: ({ placeId }) => `/place/${placeId}/alerts`,
   morningTip: getTodayRoute,
-  fridayOuting: getTodayRoute,
+  fridayOuting: ({ placeId, date }) =>
+    getPlanRoute({ activityKey: 'dayTrip', placeId, fromDate: date, toDate: date }),
   freshSnow: getTodayRoute,
 };

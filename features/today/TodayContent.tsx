@@ -15,6 +15,7 @@ import { ForecastFooter } from '../forecast/ForecastFooter';
 import { useForecast } from '../forecast/useForecast';
 import { NowcastSection } from '../nowcast/NowcastSection';
 import { useRainOutlook } from '../nowcast/useRainOutlook';
+import { SuggestionRow } from '../plans/SuggestionRow';
 import { AdviceCards } from './AdviceCards';
 import { CurrentConditions } from './CurrentConditions';
 import { DayDetails } from './DayDetails';
@@ -59,6 +60,7 @@ export function TodayContent({ place }: { place: Place }): ReactNode {
       <AdviceCards advice={advice} rainOutlook={rainOutlook} />
       {isDryWindowReliable && <DryWindowSection advice={advice} hours={forecast.hours} />}
       <HoursSection placeId={place.id} hours={forecast.hours} />
+      <SuggestionRow place={place} date={advice.date} conditions={{ forecast, now, alerts, imminentRain }} />
       <WeekSection placeId={place.id} forecast={forecast} />
       <DayDetails hour={hour} day={day} />
       <ForecastFooter fetchedAt={forecast.fetchedAt} />

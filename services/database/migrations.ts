@@ -39,4 +39,19 @@ export const MIGRATIONS: readonly string[] = [
      message TEXT NOT NULL,
      email TEXT NOT NULL
    );`,
+  `CREATE TABLE plans (
+     id INTEGER PRIMARY KEY AUTOINCREMENT,
+     activity_key TEXT NOT NULL,
+     place_id TEXT NOT NULL,
+     from_date TEXT NOT NULL,
+     to_date TEXT NOT NULL,
+     reminder INTEGER NOT NULL,
+     verdict TEXT NOT NULL,
+     best_start TEXT,
+     reminder_at TEXT,
+     UNIQUE (place_id, activity_key, from_date, to_date)
+   );
+   CREATE TRIGGER delete_plans_of_place AFTER DELETE ON saved_places BEGIN
+     DELETE FROM plans WHERE place_id = OLD.id;
+   END;`,
 ];

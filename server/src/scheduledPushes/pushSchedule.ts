@@ -9,6 +9,8 @@ export interface ScheduledPushInput {
   /** Under 6 hours old. */
   forecast: Forecast;
   alerts: readonly AlertPeriod[];
+  /** `false` when an alert source is not current. */
+  areAlertsChecked: boolean;
   /** The date on which the push is due. */
   date: CalendarDate;
   now: EpochMs;

@@ -51,9 +51,10 @@ export function createScheduledPushesFeature(
         const { place, date } = group;
         const forecast = await loadRecentForecast(place);
         if (!forecast) continue;
-        const { alerts } = alertService.getReport(getAlertLocation(place));
+        const { alerts, sources } = alertService.getReport(getAlertLocation(place));
+        const areAlertsChecked = Object.values(sources).every((source) => source.isCurrent);
         await outbox.enqueuePushes(
-          buildScheduledPushes(schedule, group, { place, forecast, alerts, date, now }),
+          buildScheduledPushes(schedule, group, { place, forecast, alerts, areAlertsChecked, date, now }),
         );
       }
     }
