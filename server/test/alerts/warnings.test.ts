@@ -54,7 +54,11 @@ describe('parseWarnings', () => {
   it.each([
     ['a green entry', { info: [createInfo('it-IT', '1; green; Minor')] }, ['orange']],
     ['a duplicate', {}, ['orange']],
-    ['a cancellation', { msgType: 'Cancel', references: REFERENCE_TO_FIRST, info: undefined }, []],
+    [
+      'a cancellation',
+      { msgType: 'Cancel', references: REFERENCE_TO_FIRST, info: [{ language: 'it-IT' }] },
+      [],
+    ],
     [
       'an update',
       {

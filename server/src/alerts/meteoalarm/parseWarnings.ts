@@ -37,7 +37,8 @@ const messageSchema = z.object({
   status: z.string(),
   msgType: z.string(),
   references: z.string().default(''),
-  info: z.array(infoSchema).default([]),
+  // Validated later, because the `info` of a cancellation can be incomplete.
+  info: z.array(z.unknown()).default([]),
 });
 const feedSchema = z.object({ warnings: z.array(z.object({ alert: messageSchema })) });
 
@@ -62,8 +63,9 @@ function listReferencedIdentifiers({ references }: Message): string[] {
 }
 
 function toAlerts(message: Message): Alert[] {
-  const englishInfo = message.info.find(({ language }) => language.startsWith('en'));
-  const info = message.info.find(({ language }) => language.startsWith('it')) ?? englishInfo;
+  const translations = message.info.map((info) => infoSchema.parse(info));
+  const englishInfo = translations.find(({ language }) => language.startsWith('en'));
+  const info = translations.find(({ language }) => language.startsWith('it')) ?? englishInfo;
   if (!info) return [];
   const level = LEVELS[getParameterCode(info, 'awareness_level')];
   const phenomenon = PHENOMENA[getParameterCode(info, 'awareness_type')];
