@@ -44,6 +44,16 @@ it('leads the sentence with an orange alert', async () => {
   expect(await screen.findByTestId('advice-sentence')).toHaveTextContent(/orange/i);
 });
 
+it.each([
+  ['yellow', 1],
+  ['orange', 0],
+] as const)('during level %s suggests %d dry windows', async (level, expectedCount) => {
+  await renderApp({ routes: serveAlerts(createAlert({ level })) });
+  await screen.findByTestId('advice-sentence');
+  await screen.findByTestId('alert-banner');
+  expect(screen.queryAllByText('To go out and stay dry')).toHaveLength(expectedCount);
+});
+
 it('shows the alert when the forecast fails', async () => {
   await renderApp({ routes: { ...serveAlerts(createAlert()), 'GET /forecast': () => undefined } });
   await screen.findByText('Forecast not available');

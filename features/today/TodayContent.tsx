@@ -1,7 +1,8 @@
 import { getAdvice, renderAdviceSentence } from '@copriti/core/advice';
+import { findSevereAlert } from '@copriti/core/alerts';
 import { findDay, findHour } from '@copriti/core/forecast';
 import type { Place } from '@copriti/core/places';
-import { getRomeDate } from '@copriti/core/time';
+import { getRomeDate, toEpochMs } from '@copriti/core/time';
 import type { ReactNode } from 'react';
 import { QueryPlaceholder } from '@/components/QueryPlaceholder';
 import { ScrollContent } from '@/components/ScrollContent';
@@ -48,6 +49,9 @@ export function TodayContent({ place }: { place: Place }): ReactNode {
 
   // The dry window comes from hourly models, so it could include the rain that the radar shows.
   const isDryWindowReliable = advice.isForTomorrow || rainOutlook?.source !== 'radar';
+  const { dryWindow } = advice;
+  const isDryWindowSafe =
+    !dryWindow || !findSevereAlert(alerts, toEpochMs(dryWindow.start), toEpochMs(dryWindow.end));
   return (
     <ScrollContent isRefreshable>
       <AlertBanner place={place} />
@@ -58,7 +62,7 @@ export function TodayContent({ place }: { place: Place }): ReactNode {
       </Text>
       {rainOutlook && <NowcastSection outlook={rainOutlook} hours={forecast.hours} />}
       <AdviceCards advice={advice} rainOutlook={rainOutlook} />
-      {isDryWindowReliable && <DryWindowSection advice={advice} hours={forecast.hours} />}
+      {isDryWindowReliable && isDryWindowSafe && <DryWindowSection advice={advice} hours={forecast.hours} />}
       <HoursSection placeId={place.id} hours={forecast.hours} />
       <SuggestionRow place={place} date={advice.date} conditions={{ forecast, now, alerts, imminentRain }} />
       <WeekSection placeId={place.id} forecast={forecast} />
