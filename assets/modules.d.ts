@@ -10,3 +10,8 @@ declare module '*.db' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.html' {
+  const assetId: number;
+  export default assetId;
+}

@@ -58,7 +58,7 @@ export function ChoiceRow<Value>(props: ChoicesProps<Value>): ReactNode {
       style={styles.row}
       contentContainerStyle={styles.rowContent}
     >
-      <ChoiceButtons {...props} />
+      <ChoiceButtons {...props} style={styles.rowButton} />
     </ScrollView>
   );
 }
@@ -76,5 +76,7 @@ export function ChoiceGrid<Value>(props: ChoicesProps<Value>): ReactNode {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_PADDING },
-  rowContent: { gap: SPACING.lg, paddingHorizontal: SCREEN_PADDING },
+  rowContent: { paddingLeft: SCREEN_PADDING, paddingRight: SCREEN_PADDING - SPACING.lg },
+  // Unlike a gap, padding counts towards the minimum touch width, so a week of short labels fits on one line.
+  rowButton: { paddingRight: SPACING.lg },
 });

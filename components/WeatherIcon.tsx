@@ -1,4 +1,3 @@
-import { getSkyCondition, type SkyCondition } from '@copriti/core/forecast';
 import type { ComponentType, ReactNode } from 'react';
 import type { SvgProps } from 'react-native-svg';
 import Cloudy from '@/assets/weather-icons/cloudy.svg';
@@ -13,28 +12,19 @@ import Sprinkle from '@/assets/weather-icons/sprinkle.svg';
 import Thunderstorm from '@/assets/weather-icons/thunderstorm.svg';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { ColorName } from '@/theme';
+import { getWeatherGlyph, type WeatherGlyph } from './weatherGlyph';
 
-interface Glyph {
-  Svg: ComponentType<SvgProps>;
-  color: ColorName;
-}
-
-const DAY_GLYPHS: Record<SkyCondition, Glyph> = {
-  clear: { Svg: DaySunny, color: 'sun' },
-  partlyCloudy: { Svg: DayCloudy, color: 'text' },
-  overcast: { Svg: Cloudy, color: 'text' },
-  fog: { Svg: Fog, color: 'text' },
-  drizzle: { Svg: Sprinkle, color: 'rain' },
-  rain: { Svg: Rain, color: 'rain' },
-  heavyRain: { Svg: Rain, color: 'rain' },
-  snow: { Svg: Snow, color: 'text' },
-  storm: { Svg: Thunderstorm, color: 'rain' },
-};
-
-const NIGHT_GLYPHS: Record<SkyCondition, Glyph> = {
-  ...DAY_GLYPHS,
-  clear: { Svg: NightClear, color: 'text' },
-  partlyCloudy: { Svg: NightCloudy, color: 'text' },
+const GLYPH_SVGS: Record<WeatherGlyph['name'], ComponentType<SvgProps>> = {
+  cloudy: Cloudy,
+  'day-cloudy': DayCloudy,
+  'day-sunny': DaySunny,
+  fog: Fog,
+  'night-alt-cloudy': NightCloudy,
+  'night-clear': NightClear,
+  rain: Rain,
+  snow: Snow,
+  sprinkle: Sprinkle,
+  thunderstorm: Thunderstorm,
 };
 
 interface WeatherIconProps {
@@ -48,6 +38,7 @@ interface WeatherIconProps {
 /** Decorative: the surrounding row's label names the sky, with `formatSky`. */
 export function WeatherIcon({ weatherCode, isDay = true, size = 36, color }: WeatherIconProps): ReactNode {
   const { colors } = useTheme();
-  const glyph = (isDay ? DAY_GLYPHS : NIGHT_GLYPHS)[getSkyCondition(weatherCode)];
-  return <glyph.Svg aria-hidden width={size} height={size} fill={colors[color ?? glyph.color]} />;
+  const glyph = getWeatherGlyph(weatherCode, isDay);
+  const Svg = GLYPH_SVGS[glyph.name];
+  return <Svg aria-hidden width={size} height={size} fill={colors[color ?? glyph.color]} />;
 }

@@ -61,12 +61,15 @@ function useMergeQueries<Data>(): (stored: EntryQuery<Data>, remote: EntryQuery<
   };
 }
 
-/** Shows the stored data without waiting for the network, and keeps it current while the screen is open. */
-export function useCachedQuery<Data>(resource: CachedResource<Data>): CachedQuery<Data> {
+/** Shows the stored data without waiting for the network, and keeps it current while `isEnabled`. */
+export function useCachedQuery<Data>(
+  resource: CachedResource<Data>,
+  { isEnabled = true } = {},
+): CachedQuery<Data> {
   const services = useServices();
   const mergeQueries = useMergeQueries<Data>();
   const storedQuery = useQuery(getStoredOptions(services, resource));
-  const remoteQuery = useQuery(getRemoteOptions(services, resource));
+  const remoteQuery = useQuery({ ...getRemoteOptions(services, resource), enabled: isEnabled });
   return mergeQueries(storedQuery, remoteQuery);
 }
 

@@ -9,6 +9,7 @@ import type { PlaceCatalog } from './places/placeCatalog';
 import type { PushGateway } from './push/PushGateway';
 import type { ReminderScheduler } from './reminders/ReminderScheduler';
 import type { SettingsStore } from './settings/settingsStore';
+import type { PageView } from './webView/PageView';
 
 /** Everything outside React that screens depend on. An entry point or a test constructs it. */
 export interface Services {
@@ -21,6 +22,7 @@ export interface Services {
   database: SqlDatabase;
   dateTimePicker: DateTimePicker;
   locator: Locator;
+  PageView: PageView;
   placeCatalog: PlaceCatalog;
   pushGateway: PushGateway;
   reminderScheduler: ReminderScheduler;

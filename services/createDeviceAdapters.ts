@@ -6,6 +6,7 @@ import { createDeviceLocator } from './location/deviceLocator';
 import type { DeviceStorage } from './openDeviceStorage';
 import { deviceDateTimePicker } from './pickers/deviceDateTimePicker';
 import { createDeviceReminderScheduler } from './reminders/deviceReminderScheduler';
+import { DevicePageView } from './webView/DevicePageView';
 
 /** The services that need a phone. */
 export type DeviceAdapters = Omit<Services, keyof DeviceStorage | 'api' | 'apiUrl' | 'clock' | 'pushGateway'>;
@@ -17,5 +18,6 @@ export function createDeviceAdapters(): DeviceAdapters {
     dateTimePicker: deviceDateTimePicker,
     locator: createDeviceLocator(),
     reminderScheduler: createDeviceReminderScheduler(systemClock),
+    PageView: DevicePageView,
   };
 }

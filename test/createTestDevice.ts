@@ -10,6 +10,7 @@ import { migrateDatabase } from '@/services/database/migrateDatabase';
 import type { PushPermission } from '@/services/push/PushGateway';
 import type { Settings } from '@/services/settings/settings';
 import { openSettingsStore } from '@/services/settings/settingsStore';
+import { createFakeMapPage } from './createFakeMapPage';
 import { createFakeNetwork, type RouteHandlers, TEST_API_URL } from './createFakeNetwork';
 import { createMemoryStorage } from './createMemoryStorage';
 import { openSqlJsDatabase } from './openSqlJsDatabase';
@@ -40,6 +41,7 @@ export async function createTestDevice(options: TestDeviceOptions = {}) {
   jest.useFakeTimers({ now });
 
   const network = createFakeNetwork(options.routes);
+  const mapPage = createFakeMapPage();
   const services = {
     ...storage,
     api: network.api,
@@ -49,8 +51,9 @@ export async function createTestDevice(options: TestDeviceOptions = {}) {
     connectivity: network.connectivity,
     dateTimePicker: textDateTimePicker,
     locator: createFakeLocator(options.position),
+    PageView: mapPage.PageView,
     pushGateway: createFakePushGateway(network.api, createMemoryStorage(), options.pushPermission),
     reminderScheduler: createFakeReminderScheduler(),
   } satisfies Services;
-  return { services, network };
+  return { services, network, mapPage };
 }

@@ -3,6 +3,7 @@ import { createFakeLocator } from '../createFakeLocator';
 import { createFakeReminderScheduler } from '../createFakeReminderScheduler';
 import { getDevOptions } from '../devOptions';
 import { textDateTimePicker } from '../textDateTimePicker';
+import { IframePageView } from './IframePageView';
 import { browserConnectivity } from './browserConnectivity';
 
 export function createBrowserAdapters(): DeviceAdapters {
@@ -12,5 +13,6 @@ export function createBrowserAdapters(): DeviceAdapters {
     dateTimePicker: textDateTimePicker,
     locator: createFakeLocator(getDevOptions().position),
     reminderScheduler: createFakeReminderScheduler(),
+    PageView: IframePageView,
   };
 }

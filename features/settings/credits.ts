@@ -20,6 +20,7 @@ export const CREDITS = [
     url: 'https://www.openstreetmap.org/copyright',
   },
   { key: 'regions', name: 'Natural Earth', licence: null, url: 'https://www.naturalearthdata.com/' },
+  { key: 'mapLibrary', name: 'Leaflet', licence: 'BSD-2-Clause', url: 'https://leafletjs.com/' },
   { key: 'font', name: 'Public Sans', licence: 'SIL OFL 1.1', url: 'https://github.com/uswds/public-sans' },
   {
     key: 'skyIcons',

@@ -14,6 +14,7 @@ import { AlertBanner } from '../alerts/AlertBanner';
 import { useAlerts } from '../alerts/useAlerts';
 import { ForecastFooter } from '../forecast/ForecastFooter';
 import { useForecast } from '../forecast/useForecast';
+import { useOpenRadar } from '../map/useOpenRadar';
 import { NowcastSection } from '../nowcast/NowcastSection';
 import { useRainOutlook } from '../nowcast/useRainOutlook';
 import { SuggestionRow } from '../plans/SuggestionRow';
@@ -26,6 +27,7 @@ import { TodaySkeleton } from './TodaySkeleton';
 import { WeekSection } from './WeekSection';
 
 export function TodayContent({ place }: { place: Place }): ReactNode {
+  const openRadar = useOpenRadar();
   const settings = useSettings();
   const now = useNow();
   const forecastQuery = useForecast(place);
@@ -60,7 +62,9 @@ export function TodayContent({ place }: { place: Place }): ReactNode {
       <Text testID="advice-sentence" variant="headline">
         {renderAdviceSentence(advice, settings)}
       </Text>
-      {rainOutlook && <NowcastSection outlook={rainOutlook} hours={forecast.hours} />}
+      {rainOutlook && (
+        <NowcastSection outlook={rainOutlook} hours={forecast.hours} onPress={() => openRadar(place.id)} />
+      )}
       <AdviceCards advice={advice} rainOutlook={rainOutlook} />
       {isDryWindowReliable && isDryWindowSafe && <DryWindowSection advice={advice} hours={forecast.hours} />}
       <HoursSection placeId={place.id} hours={forecast.hours} />
