@@ -8,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { useNow } from '@/contexts/NowContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useIsLargeText } from '@/contexts/useFontScale';
 import { useSettings } from '@/contexts/useSettings';
 import { usePlace } from '../places/usePlace';
 import { getPlaceLabel } from '../places/userPlaces';
@@ -45,6 +46,7 @@ export function SavedPlanRow({ plan }: { plan: Plan }): ReactNode {
   const { colors } = useTheme();
   const router = useRouter();
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const place = usePlace(plan.placeId);
   const scheduleText = useScheduleText(plan);
   const getDeleteAction = useDeletePlanAction();
@@ -59,7 +61,9 @@ export function SavedPlanRow({ plan }: { plan: Plan }): ReactNode {
           title={t(`plans.activities.${plan.activityKey}`)}
           subtitle={hasPendingReminder ? `${summary}\n${t('plans.saved.withReminder')}` : summary}
           leading={
-            <ActivityIcon activityKey={plan.activityKey} color={isActive ? 'text' : 'textSecondary'} />
+            !isLargeText && (
+              <ActivityIcon activityKey={plan.activityKey} color={isActive ? 'text' : 'textSecondary'} />
+            )
           }
           trailing={isActive && <VerdictLabel verdict={plan.verdict} isInRow />}
           valueLabel={isActive ? t(`plans.verdicts.${plan.verdict}`) : undefined}

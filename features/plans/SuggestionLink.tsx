@@ -1,3 +1,5 @@
+import type { ActivitySuggestion } from '@copriti/core/activities';
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,19 +8,24 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { SPACING } from '@/theme';
 import { ActivityIcon } from './ActivityIcon';
-import { type SuggestionProps, useSuggestion } from './useSuggestion';
+import { getSuggestionRoute } from './planRoute';
 
-/** What `date` is worth doing, for a row of Week. Renders nothing when the weather suits no activity. */
-export function SuggestionLink(props: SuggestionProps): ReactNode {
+interface SuggestionLinkProps {
+  placeId: string;
+  suggestion: ActivitySuggestion | undefined;
+}
+
+/** What a day of Week is worth doing. */
+export function SuggestionLink({ placeId, suggestion }: SuggestionLinkProps): ReactNode {
   const { t } = useTranslation();
-  const suggestion = useSuggestion(props);
+  const router = useRouter();
   if (!suggestion) return null;
 
   const activity = t(`plans.suggestion.activities.${suggestion.activityKey}`);
   return (
     <Touchable
       aria-label={t('plans.suggestion.worthDoing', { activity })}
-      onPress={suggestion.openResult}
+      onPress={() => router.push(getSuggestionRoute(suggestion, placeId))}
       style={styles.link}
     >
       <ActivityIcon activityKey={suggestion.activityKey} size={18} />

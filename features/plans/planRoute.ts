@@ -1,4 +1,4 @@
-import { ACTIVITY_KEYS } from '@copriti/core/activities';
+import { ACTIVITY_KEYS, type ActivitySuggestion } from '@copriti/core/activities';
 import type { Href } from 'expo-router';
 import { z } from 'zod';
 
@@ -18,4 +18,8 @@ export function getPlanRoute({
   toDate,
 }: z.output<typeof planParametersSchema>): Href {
   return { pathname: '/activity/[activityKey]', params: { activityKey, placeId, fromDate, toDate } };
+}
+
+export function getSuggestionRoute({ activityKey, date }: ActivitySuggestion, placeId: string): Href {
+  return getPlanRoute({ activityKey, placeId, fromDate: date, toDate: date });
 }

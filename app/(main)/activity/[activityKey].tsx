@@ -1,4 +1,4 @@
-import { isTown } from '@copriti/core/activities';
+import { isTown } from '@copriti/core/places';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { PlaceLoader } from '@/features/places/PlaceLoader';

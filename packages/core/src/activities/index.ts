@@ -1,6 +1,5 @@
 export { ACTIVITIES, ACTIVITY_KEYS, type ActivityKey, isNightActivity } from './activities';
 export { evaluatePlan } from './evaluatePlan';
-export * from './isTown';
 export * from './renderOutingPush';
 export * from './renderPlanSentence';
 export * from './search/searchActivities';

@@ -2,10 +2,10 @@ import type { Locale } from '../locale';
 import { getOuting, renderOutingSentence } from '../mountain';
 import type { OutingInput } from '../mountain/types';
 import type { PushText, SubscribedPlace } from '../notifications';
+import { isTown } from '../places';
 import { renderSentence, type SentenceParameters } from '../sentences';
 import { ACTIVITY_CATALOG, type ActivitySentenceKey } from './catalog';
 import { evaluatePlan } from './evaluatePlan';
-import { isTown } from './isTown';
 import { renderPlanSentence } from './renderPlanSentence';
 import type { ActivityVerdict } from './types';
 

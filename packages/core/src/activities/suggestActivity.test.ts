@@ -1,22 +1,26 @@
 import type { Hour } from '../forecast';
-import { createForecast, createPlace } from '../testing';
+import { createAlert, createForecast, createPlace, getTestTime, TEST_DATE } from '../testing';
 import { addDays, getRomeInstant, listDates } from '../time';
-import { suggestActivity } from '.';
+import { listWeekSuggestions, suggestActivity } from '.';
 
 const RIMINI = createPlace({ lat: 44.06, lon: 12.57, elevationM: 5 });
 const LIVIGNO = createPlace({ lat: 46.54, lon: 10.14, elevationM: 1816 });
 const WARM = { tempC: 27 };
 const SNOWY = { tempC: -2, snowDepthM: 0.8 };
 
-/** The suggestion on each of 14 consecutive days with the same weather. */
+/** The suggestion on each of 14 consecutive days with the same weather. `lateWeather` applies at 18:00. */
 function listSuggestions({
   place = createPlace(),
   firstDate = '2027-04-12',
   clockTime = '08:00',
   weather = {} as Partial<Hour>,
+  lateWeather = {} as Partial<Hour>,
 }) {
   return listDates(firstDate, addDays(firstDate, 13)).map((date) => {
-    const forecast = createForecast({ date, overrideHour: () => weather });
+    const forecast = createForecast({
+      date,
+      overrideHour: ({ hourOfDay }) => ({ ...weather, ...(hourOfDay === 18 && lateWeather) }),
+    });
     return suggestActivity(place, date, { forecast, now: getRomeInstant(date, clockTime) })?.activityKey;
   });
 }
@@ -71,4 +75,37 @@ it('suggests nothing when no verdict is good', () => {
 
 it('suggests nothing for a mountain site', () => {
   expect(listSuggestions({ place: createPlace({ kind: 'peak' }) }).filter(Boolean)).toEqual([]);
+});
+
+it('suggests only brief activities on a day with a late shower', () => {
+  const suggestions = listSuggestions({ lateWeather: { precipProb: 60 } });
+  expect(new Set(suggestions)).toEqual(new Set(['dogWalk', 'walk', 'running']));
+});
+
+it('suggests no run on a day that turns very hot', () => {
+  expect(listSuggestions({ lateWeather: { feelsC: 35 } })).not.toContain('running');
+});
+
+it('suggests nothing on a day with an orange alert, even for the hours after it', () => {
+  const conditions = { forecast: createForecast(), now: getTestTime('08:00'), alerts: [createAlert()] };
+  expect(suggestActivity(createPlace(), TEST_DATE, conditions)).toBeNull();
+});
+
+describe('listWeekSuggestions', () => {
+  const date = '2027-03-18';
+  const forecast = createForecast({
+    date,
+    overrideHour: ({ dayIndex, hourOfDay }) => ({
+      precipProb: hourOfDay === 15 && ![2, 3].includes(dayIndex) ? 60 : 0,
+    }),
+  });
+  const suggestions = listWeekSuggestions(createPlace(), { forecast, now: getRomeInstant(date, '08:00') });
+
+  it('omits unsettled days', () => {
+    expect(suggestions.map((suggestion) => suggestion.date)).toEqual(['2027-03-20', '2027-03-21']);
+  });
+
+  it("does not repeat Saturday's day trip on Sunday", () => {
+    expect(suggestions.map(({ activityKey }) => activityKey === 'dayTrip')).toEqual([true, false]);
+  });
 });

@@ -1,4 +1,4 @@
-import type { Place } from '../places';
+import type { Place } from './types';
 
 /** A municipality or the follow-me entry, as opposed to a mountain site. */
 export function isTown({ kind }: Pick<Place, 'kind'>): boolean {
