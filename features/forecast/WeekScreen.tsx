@@ -1,3 +1,4 @@
+import { listWeekSuggestions } from '@copriti/core/activities';
 import { getDaySentences } from '@copriti/core/advice';
 import { type Forecast, getUpcomingDays } from '@copriti/core/forecast';
 import type { Place } from '@copriti/core/places';
@@ -24,6 +25,7 @@ function WeekList({ place, forecast }: { place: Place; forecast: Forecast }): Re
   const router = useRouter();
   const now = useNow();
   const { conditions } = useActivityConditions(place);
+  const suggestions = conditions ? listWeekSuggestions(place, conditions) : [];
   const days = getUpcomingDays(forecast, now);
   const sentences = getDaySentences(forecast, place.id, now, useSettings());
   return (
@@ -37,7 +39,7 @@ function WeekList({ place, forecast }: { place: Place; forecast: Forecast }): Re
           sentence={sentences[index] ?? ''}
           onPress={() => router.push(`/place/${place.id}/hours?date=${day.date}`)}
         >
-          {conditions && <SuggestionLink place={place} date={day.date} conditions={conditions} />}
+          <SuggestionLink placeId={place.id} suggestion={suggestions.find(({ date }) => date === day.date)} />
         </WeekRow>
       ))}
     </View>

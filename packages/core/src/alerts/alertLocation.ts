@@ -1,4 +1,4 @@
-import { type Coordinates, type Place, roundPosition } from '../places';
+import { type Coordinates, isTown, type Place, roundPosition } from '../places';
 
 export interface AlertLocation extends Coordinates {
   /** Adds the nearby zones that list this municipality. */
@@ -7,6 +7,5 @@ export interface AlertLocation extends Coordinates {
 
 /** The banner and the push share this, so that they resolve a place to the same zones. */
 export function getAlertLocation(place: Pick<Place, 'kind' | 'name' | 'lat' | 'lon'>): AlertLocation {
-  const isTown = place.kind === 'municipality' || place.kind === 'current';
-  return { ...roundPosition(place), ...(isTown && { municipality: place.name }) };
+  return { ...roundPosition(place), ...(isTown(place) && { municipality: place.name }) };
 }

@@ -1,4 +1,5 @@
 export * from './coordinates';
+export * from './isTown';
 export * from './landmass';
 export * from './searchText';
 export * from './types';
