@@ -3,13 +3,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChoiceList } from '@/components/Choices';
-import { LabeledValue } from '@/components/LabeledValue';
 import { Sheet } from '@/components/Sheet';
 import { useNow } from '@/contexts/NowContext';
 import { useFormatters } from '@/contexts/useFormatters';
 import { SPACING } from '@/theme';
 import { TownChooser } from '../places/TownChooser';
 import { getPlaceLabel } from '../places/userPlaces';
+import { FieldButton } from './FieldButton';
 import type { TripForm } from './TripForm';
 
 const FIELDS = ['start', 'date', 'mode'] as const;
@@ -31,12 +31,11 @@ export function TripControls({ form }: { form: TripForm }): ReactNode {
     <>
       <View style={styles.row}>
         {FIELDS.map((field) => (
-          <LabeledValue
+          <FieldButton
             key={field}
             label={t(`trips.${field}.label`)}
             value={values[field]}
             onPress={() => setOpenField(field)}
-            style={styles.field}
           />
         ))}
       </View>
@@ -75,9 +74,8 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACING.lg,
+    columnGap: SPACING.sm,
     rowGap: SPACING.xs,
     paddingTop: SPACING.sm,
   },
-  field: { flexGrow: 1, flexShrink: 1 },
 });
