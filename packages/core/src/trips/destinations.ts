@@ -13,7 +13,7 @@ export const MIN_SUNNY_SCORE = 50;
 const MAX_DESTINATION_COUNT = 10;
 const PASS_MIN_DAYTIME_C = 3;
 
-export function getDrivingMinutes(start: Coordinates, destination: Coordinates): number {
+function getDrivingMinutes(start: Coordinates, destination: Coordinates): number {
   return Math.floor((getDistanceKm(start, destination) / AVERAGE_SPEED_KMH) * MINUTES_PER_HOUR);
 }
 
