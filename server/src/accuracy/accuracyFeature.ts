@@ -1,0 +1,31 @@
+import type { Feature, ServerContext } from '../feature';
+import type { ModelSource } from '../forecast/quota/modelSource';
+import { createAccuracyRepository } from './accuracyRepository';
+import { createAccuracyRouter } from './accuracyRoutes';
+import { createForecastJob } from './collection/forecastJob';
+import { createObservationJob } from './collection/observationJob';
+import { createTaskQueue } from './collection/taskQueue';
+import { getDayInterval } from './dayInterval';
+import { STATIONS } from './stations';
+
+export function createAccuracyFeature(context: ServerContext, modelSource: ModelSource): Feature {
+  const { config, database, clock } = context;
+  const repository = createAccuracyRepository(database);
+  const router = createAccuracyRouter(clock, repository);
+
+  const stations = STATIONS.slice(0, config.ACCURACY_STATION_COUNT);
+  if (stations.length === 0) return { router };
+
+  const taskQueue = createTaskQueue(context, stations);
+  return {
+    router,
+    jobs: [
+      createForecastJob(context, { repository, taskQueue, modelSource, stations }),
+      createObservationJob(context, repository, taskQueue),
+    ],
+    async getSourceTimes() {
+      const date = await repository.getNewestObservationDate();
+      return { metar: date ? getDayInterval(date).end : null };
+    },
+  };
+}
