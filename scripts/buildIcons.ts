@@ -1,9 +1,11 @@
-// Renders the app icon, splash screen and notification icon from the portrait.
+// Renders the app icon, splash screen, notification icon and the accuracy page's picture from the portrait.
+import { writeFileSync } from 'node:fs';
 import sharp, { type Sharp } from 'sharp';
 import { buildPortraitSvg } from '@/components/portrait/buildPortraitSvg';
 import { COLORS } from '@/theme';
 
 const OUTPUT_DIRECTORY = 'assets/images';
+const PAGE_PORTRAIT_PATH = 'server/src/accuracy/page/resources/static/portrait.svg';
 const { xml } = buildPortraitSvg({ clothingLevel: 4 }, COLORS.light);
 
 /** The portrait centred on a square, taking `portraitShare` of its side. */
@@ -40,3 +42,4 @@ const IMAGES: Record<string, Sharp> = {
 for (const [name, image] of Object.entries(IMAGES)) {
   void image.png({ palette: true }).toFile(`${OUTPUT_DIRECTORY}/${name}.png`);
 }
+writeFileSync(PAGE_PORTRAIT_PATH, xml);

@@ -59,5 +59,9 @@ export async function createDevApp(initialScenarioName: string, context: DevCont
   return express()
     .use(cors())
     .use('/dev', controlRouter)
+    .use('/accuracy{.json}', async (_request, _response, next) => {
+      if (!context.usesLiveWeather) await run.seedAccuracyHistory();
+      next();
+    })
     .use((request, response, next) => void run.application.app(request, response, next));
 }

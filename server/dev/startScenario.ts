@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 import { parseConfig } from '../src/config';
 import { type Application, createApplication } from '../src/createApplication';
 import type { Database } from '../src/database/Database';
+import { createHistorySeeder } from './accuracy/createHistorySeeder';
 import { createSourceWorkerPool } from './createSourceWorkerPool';
 import { createDevClock, type DevClock } from './devClock';
 import { clearDevDatabase } from './devDatabase';
@@ -26,6 +27,7 @@ export interface ScenarioRun {
   clock: DevClock;
   standIns: StandIns;
   application: Application;
+  seedAccuracyHistory: () => Promise<void>;
   close: () => Promise<void>;
 }
 
@@ -57,6 +59,7 @@ export async function startScenario(
     clock,
     standIns,
     application,
+    seedAccuracyHistory: createHistorySeeder(scenario, { config, database }),
     async close() {
       // Closing the stand-ins first ends any request that a `stall` fault is holding.
       standIns.close();

@@ -1,4 +1,4 @@
-import { rmSync } from 'node:fs';
+import { cpSync, rmSync } from 'node:fs';
 import { build } from 'esbuild';
 
 rmSync('dist', { recursive: true, force: true });
@@ -16,3 +16,4 @@ await build({
   sourcemap: true,
   logLevel: 'warning',
 });
+cpSync('src/accuracy/page/resources', 'dist/src/resources', { recursive: true });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { STATIONS } from './accuracy/stations';
 
 const httpUrl = z.url({ protocol: /^https?$/ });
 const positiveInteger = z.coerce.number().int().positive();
@@ -34,6 +35,9 @@ const configSchema = z.object({
     'https://raw.githubusercontent.com/pcm-dpc/DPC-Bollettini-Criticita-Idrogeologica-Idraulica/master/files/all/latest_all.zip',
   ),
   METEOALARM_URL: httpUrl.default('https://feeds.meteoalarm.org/api/v1/warnings/feeds-italy'),
+
+  METAR_URL: httpUrl.default('https://aviationweather.gov/api/data/metar'),
+  ACCURACY_STATION_COUNT: z.coerce.number().int().min(0).max(STATIONS.length).default(STATIONS.length),
 
   PUSH_RELAY_URL: httpUrl.optional(),
   IOS_BUNDLE_ID: z.string().default('it.copriti.app'),

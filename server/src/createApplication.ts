@@ -1,4 +1,5 @@
 import type { Express } from 'express';
+import { createAccuracyFeature } from './accuracy/accuracyFeature';
 import { createAlertsFeature } from './alerts/alertsFeature';
 import type { Feature, ServerContext } from './feature';
 import { createFeedbackFeature } from './feedback/feedbackFeature';
@@ -40,6 +41,7 @@ function createFeatures(context: ServerContext): Feature[] {
     alerts.alertService,
   );
   const feedback = createFeedbackFeature(context);
+  const accuracy = createAccuracyFeature(context, forecast.modelSource);
   // `runJobsOnce` follows this order: sources, then the features that enqueue pushes, then delivery.
   return [
     forecast,
@@ -51,6 +53,7 @@ function createFeatures(context: ServerContext): Feature[] {
     notifications,
     feedback,
     radarFrames,
+    accuracy,
   ];
 }
 

@@ -1,4 +1,5 @@
 import { createDocument } from 'zod-openapi';
+import { accuracyPaths } from './accuracy/accuracyRoutes';
 import { alertPaths } from './alerts/alertRoutes';
 import { feedbackPaths } from './feedback/feedbackRoutes';
 import { forecastPaths } from './forecast/forecastRoutes';
@@ -20,6 +21,7 @@ export function createOpenApiDocument(): object {
       ...alertPaths,
       ...subscriptionPaths,
       ...feedbackPaths,
+      ...accuracyPaths,
       ...healthPaths,
     },
   });

@@ -4,6 +4,7 @@ import { listenOnLoopback } from '../listenOnLoopback';
 import { createBulletinStandIn } from './alerts/bulletinStandIn';
 import { createMeteoalarmStandIn } from './alerts/meteoalarmStandIn';
 import { type Fault, injectFault } from './injectFault';
+import { createMetarStandIn } from './metarStandIn';
 import { createOpenMeteoStandIn } from './openMeteo/openMeteoStandIn';
 import { createPushRelayStandIn, type DevicePush } from './pushRelayStandIn';
 import { createRadarStandIn } from './radar/radarStandIn';
@@ -17,6 +18,7 @@ const WEATHER_SOURCES: StandInFactories = {
   radar: createRadarStandIn,
   bulletin: createBulletinStandIn,
   meteoalarm: createMeteoalarmStandIn,
+  metar: createMetarStandIn,
 };
 
 export interface StandIns {

@@ -8,4 +8,10 @@ export * from './renderAdvice';
 export { getPrecipitationKind, type PrecipitationKind } from './situations/imminentRain';
 export * from './types';
 export { isUmbrellaHour } from './umbrella';
-export { getAdviceDate, getWakingHours, WAKING_END_HOUR, WAKING_START_HOUR } from './wakingHours';
+export {
+  getAdviceDate,
+  getWakingHours,
+  isWakingHour,
+  WAKING_END_HOUR,
+  WAKING_START_HOUR,
+} from './wakingHours';
