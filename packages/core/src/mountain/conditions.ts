@@ -6,13 +6,20 @@ import {
   getHoursBetween,
   getHoursOfDate,
   getUpcomingHours,
+  type Hour,
 } from '../forecast';
 import { type CalendarDate, type EpochMs, floorInstant, getRomeInstant, HOUR_MS, toEpochMs } from '../time';
+import { getWindLevel } from './ridgeWind';
 import { getTrail } from './trail';
 import type { OutingConditions } from './types';
 
 export const RETURN_MARGIN_MS = HOUR_MS;
 const VIEW_BELOW_CLOUD_PCT = 40;
+
+function findOnset(hours: readonly Hour[], predicate: (hour: Hour) => boolean): EpochMs | null {
+  const hour = hours.find(predicate);
+  return hour ? toEpochMs(hour.time) : null;
+}
 
 /** `null` when `date` is past, or `forecast` has none of its remaining daylight hours. */
 export function getOutingConditions(
@@ -31,8 +38,7 @@ export function getOutingConditions(
   const hours = getHoursBetween(remainingHours, startHour, end);
   if (hours.length === 0) return null;
 
-  const stormHour = remainingHours.find(isStormHour);
-  const stormOnset = stormHour ? toEpochMs(stormHour.time) : null;
+  const stormOnset = findOnset(remainingHours, isStormHour);
   const isStormFirst = stormOnset !== null && stormOnset < sunset;
   const middayHour = findHour(forecast.hours, getRomeInstant(date, '12:00'));
   return {
@@ -41,6 +47,7 @@ export function getOutingConditions(
     hours,
     isComplete: hours.length === Math.ceil((end - startHour) / HOUR_MS),
     stormOnset,
+    dangerousWindOnset: findOnset(hours, (hour) => getWindLevel(hour.gustKmh) === 'dangerous'),
     returnTime: (isStormFirst ? stormOnset : sunset) - RETURN_MARGIN_MS,
     returnReason: isStormFirst ? 'storm' : 'sunset',
     maxGustKmh: Math.max(...hours.map((hour) => hour.gustKmh)),

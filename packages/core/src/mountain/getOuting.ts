@@ -19,6 +19,11 @@ export function getOuting(input: OutingInput): Outing | null {
   };
 }
 
+/** `false` for an old or incomplete forecast, in which the absence of a hazard means nothing. */
+export function canRuleOutHazards({ isComplete, verdict }: Outing): boolean {
+  return isComplete && verdict !== 'unknown';
+}
+
 /** The sentence names neither the site nor the day. */
 export function renderOutingSentence(outing: Outing, locale: Locale): string {
   return renderSentence(OUTING_CATALOG, outing, locale);

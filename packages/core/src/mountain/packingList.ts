@@ -6,7 +6,7 @@ import { isWetHour } from './wetHours';
 
 const HEADLAMP_BELOW_DAYLIGHT_MS = 10 * HOUR_MS;
 
-export const PACKING_ITEMS = [
+const PACKING_ITEMS = [
   'windJacket',
   'fleece',
   'glovesAndHat',

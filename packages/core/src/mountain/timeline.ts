@@ -9,7 +9,7 @@ import { isWetHour } from './wetHours';
 /** `margin` follows the return time. `unavailable` is past, absent, after the margin or ruled out by the verdict. */
 export type TimelineStatus = 'suitable' | 'wet' | 'margin' | 'dangerous' | 'unavailable';
 
-export interface TimelineHour {
+interface TimelineHour {
   time: EpochMs;
   status: TimelineStatus;
 }

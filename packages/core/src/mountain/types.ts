@@ -25,6 +25,7 @@ export interface OutingConditions {
   /** `false` when the forecast lacks one of `hours`, which could hold a storm or a stronger gust. */
   isComplete: boolean;
   stormOnset: EpochMs | null;
+  dangerousWindOnset: EpochMs | null;
   returnTime: EpochMs;
   returnReason: 'storm' | 'sunset';
   maxGustKmh: number;

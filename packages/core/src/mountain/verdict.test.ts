@@ -1,22 +1,20 @@
-import type { AlertLevel, AlertPeriod } from '../alerts';
-import { createForecast, createLocale, findCatalogProblems, getTestTime, TEST_DATE } from '../testing';
+import type { AlertLevel } from '../alerts';
+import {
+  createAlert,
+  createForecast,
+  createLocale,
+  findCatalogProblems,
+  getTestTime,
+  TEST_DATE,
+} from '../testing';
 import { createForecastFromSpans, HOUR_PRESETS, type HourSpan } from '../testing/adviceFactory';
 import { createOuting, removeHour } from '../testing/outingFactory';
-import { addDays, toIsoInstant } from '../time';
+import { addDays } from '../time';
 import { OUTING_CATALOG } from './catalog';
 import { getOuting, renderOutingSentence } from './getOuting';
 
 const { storm, rain, snow, fog, heat } = HOUR_PRESETS;
 const STORM_AT_14: HourSpan = [14, 14, storm];
-
-function createAlert(level: AlertLevel, dayIndex = 0): AlertPeriod {
-  return {
-    level,
-    phenomenon: 'wind',
-    validFrom: toIsoInstant(getTestTime('00:00', dayIndex)),
-    validTo: toIsoInstant(getTestTime('00:00', dayIndex + 1)),
-  };
-}
 
 describe('verdict', () => {
   it.each<[string, string, string, HourSpan[]]>([
@@ -60,11 +58,13 @@ describe('verdict', () => {
     ['orange', 'no'],
     ['red', 'no'],
   ])('with a %s alert is %s', (level, expected) => {
-    expect(createOuting('08:00', [], { alerts: [createAlert(level)] }).verdict).toBe(expected);
+    expect(createOuting('08:00', [], { alerts: [createAlert({ level })] }).verdict).toBe(expected);
   });
 
   it('ignores an alert for another date', () => {
-    expect(createOuting('08:00', [], { alerts: [createAlert('red', 1)] }).verdict).toBe('good');
+    expect(createOuting('08:00', [], { alerts: [createAlert()], date: addDays(TEST_DATE, 1) }).verdict).toBe(
+      'good',
+    );
   });
 
   it('is not good when alerts could not be checked', () => {
@@ -78,6 +78,11 @@ describe('verdict', () => {
   ])('at %s, from a forecast of 20:00 the day before, is %s', (clockTime, expected) => {
     const forecast = createForecast({ fetchedAt: getTestTime('20:00', -1) });
     expect(createOuting(clockTime, [], { forecast }).verdict).toBe(expected);
+  });
+
+  it('is not good when the models disagree', () => {
+    const forecast = createForecast({ overrideDay: () => ({ spread: 3.1 }) });
+    expect(createOuting('08:00', [], { forecast }).sentenceKey).toBe('lowReliability');
   });
 
   it('is unknown when a daylight hour is absent', () => {

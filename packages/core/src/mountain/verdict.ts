@@ -22,7 +22,7 @@ function findBlockingKey(
   if (now >= sunset) return 'dark';
   if (now >= returnTime) return `${returnReason}DescendNow`;
   if (findSevereAlert(alerts, start, sunset)) return 'severeAlert';
-  if (getWindLevel(conditions.maxGustKmh) === 'dangerous') return 'dangerousWind';
+  if (conditions.dangerousWindOnset !== null) return 'dangerousWind';
   if (returnTime - start < MIN_OUTING_DURATION_MS) return `${returnReason}TooClose`;
   if (hours.filter(isWetHour).length / hours.length >= PERSISTENT_MIN_WET_SHARE) {
     return hours.some(isSnowHour) ? 'persistentSnow' : 'persistentRain';

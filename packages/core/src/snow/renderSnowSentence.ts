@@ -5,17 +5,19 @@ import { SNOW_CATALOG, type SnowSentenceKey } from './catalog';
 import { findBestSkiDay, getSkiDayQuality } from './skiDay';
 import { NO_SKI_REASONS, type SnowReport } from './snowReport';
 
-/** The grandmother's sentence about one ski area, or about the best day among several. */
-export function renderSnowSentence(reports: readonly SnowReport[], now: EpochMs, locale: Locale): string {
+/** The sentence about one ski area, or about the best day among several. `null` is a failed report. */
+export function renderSnowSentence(
+  reports: readonly (SnowReport | null)[],
+  now: EpochMs,
+  locale: Locale,
+): string {
   const renderKey = (sentenceKey: SnowSentenceKey, parameters: SentenceParameters = {}): string =>
     renderSentence(SNOW_CATALOG, { sentenceKey, parameters, variantIndex: 0 }, locale);
 
-  const bestDay = findBestSkiDay(reports.flatMap((report) => report.bestDay ?? []));
+  const bestDay = findBestSkiDay(reports.flatMap((report) => report?.bestDay ?? []));
   if (!bestDay) {
-    const reason = NO_SKI_REASONS.find((candidate) =>
-      reports.some((report) => report.noSkiReason === candidate),
-    );
-    return renderKey(reason ?? 'unknownDepth');
+    const reasons = reports.map((report) => (report ? report.noSkiReason : 'unknownDepth'));
+    return renderKey(NO_SKI_REASONS.find((reason) => reasons.includes(reason)) ?? 'unknownDepth');
   }
 
   const { date } = bestDay.day;

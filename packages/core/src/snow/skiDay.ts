@@ -1,11 +1,10 @@
 import { type AlertPeriod, findSevereAlert } from '../alerts';
-import { findMinBy, sumBy } from '../collections';
+import { findMinBy, groupBy, sumBy } from '../collections';
 import { type Day, type Forecast, getUpcomingDays, isCacheOld } from '../forecast';
 import { getOutingConditions } from '../mountain/conditions';
 import { sumHours } from '../mountain/hourTotal';
-import { getWindLevel } from '../mountain/ridgeWind';
 import type { OutingConditions } from '../mountain/types';
-import { addDays, type EpochMs, getRomeInstant, toEpochMs } from '../time';
+import { addDays, type EpochMs, getRomeDate, getRomeInstant, toEpochMs } from '../time';
 
 export const SKIABLE_ABOVE_DEPTH_M = 0.3;
 const FRESH_MIN_SNOWFALL_CM = 5;
@@ -35,7 +34,7 @@ function findExclusion(
 ): SkiDay['exclusion'] {
   const { day, start, trail } = conditions;
   if (findSevereAlert(alerts, start, toEpochMs(day.sunset))) return 'severeAlert';
-  if (getWindLevel(conditions.maxGustKmh) === 'dangerous') return 'dangerousWind';
+  if (conditions.dangerousWindOnset !== null) return 'dangerousWind';
   if (conditions.returnReason === 'storm') return 'storm';
   if (isCacheOld(forecast.fetchedAt, now) || !conditions.isComplete || trail.snowDepthM === null)
     return 'unknown';
@@ -46,16 +45,24 @@ function findExclusion(
 /** Each upcoming day, judged on the daylight hours that are left. */
 export function listSkiDays(input: SkiDayInput): SkiDay[] {
   const { forecast, now } = input;
+  // Snow judges every day of several ski areas in one render, so each day scans only its own hours.
+  const hoursByDate = groupBy(forecast.hours, (hour) => getRomeDate(hour.time));
+
   return getUpcomingDays(forecast, now).flatMap((day) => {
-    const conditions = getOutingConditions(forecast, day.date, now);
+    const conditions = getOutingConditions(
+      { ...forecast, hours: hoursByDate.get(day.date) ?? [] },
+      day.date,
+      now,
+    );
     if (!conditions) return [];
 
     const { hours } = conditions;
     const cloudPct = sumBy(hours, (hour) => hour.cloudPct) / hours.length;
+    const previousDate = addDays(day.date, -1);
     const previousSnowfall = sumHours(
-      forecast.hours,
+      hoursByDate.get(previousDate) ?? [],
       'snowfallCm',
-      getRomeInstant(addDays(day.date, -1), '00:00'),
+      getRomeInstant(previousDate, '00:00'),
       getRomeInstant(day.date, '00:00'),
     );
     return {
@@ -89,4 +96,8 @@ export function getSkiDayQuality({
 }: SkiDay): 'freshAndSunny' | 'fresh' | 'sunny' | 'skiable' {
   if (hasFreshSnow) return isSunnyAndCalm ? 'freshAndSunny' : 'fresh';
   return isSunnyAndCalm ? 'sunny' : 'skiable';
+}
+
+export function isHazardousSkiDay({ exclusion }: SkiDay): boolean {
+  return exclusion === 'severeAlert' || exclusion === 'dangerousWind' || exclusion === 'storm';
 }

@@ -1,0 +1,1 @@
+export { MountainScreen as default } from '@/features/mountain/MountainScreen';
