@@ -6,6 +6,7 @@ import { ScrollContent } from '@/components/ScrollContent';
 import { SPACING } from '@/theme';
 import { MorningTipToggle } from '../morningTip/MorningTipToggle';
 import { FridayOutingToggle } from '../plans/FridayOutingToggle';
+import { FreshSnowToggle } from '../snow/FreshSnowToggle';
 import { NotificationToggle } from './NotificationToggle';
 import { PermissionNotice } from './PermissionNotice';
 import { RainSoonToggle } from './RainSoonToggle';
@@ -22,6 +23,7 @@ export function NotificationSettingsScreen(): ReactNode {
           <NotificationToggle kind="alert" description={t('alerts.toggleDescription')} />
           <MorningTipToggle />
           <FridayOutingToggle />
+          <FreshSnowToggle />
         </View>
         <SamplePush />
       </ScrollContent>

@@ -18,5 +18,5 @@ export const PUSH_ROUTES: Record<PushKind, (target: PushTarget) => Href> = {
   morningTip: getTodayRoute,
   fridayOuting: ({ placeId, date }) =>
     getPlanRoute({ activityKey: 'dayTrip', placeId, fromDate: date, toDate: date }),
-  freshSnow: getTodayRoute,
+  freshSnow: ({ placeId }) => `/ski-area/${placeId}`,
 };
