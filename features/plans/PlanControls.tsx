@@ -6,7 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DatePicker } from '@/components/DatePicker';
-import { LabeledValue } from '@/components/LabeledValue';
+import { FieldButton } from '@/components/FieldButton';
 import { useNow } from '@/contexts/NowContext';
 import { SPACING } from '@/theme';
 import { TownChooser } from '../places/TownChooser';
@@ -38,12 +38,11 @@ export function PlanControls({ activityKey, place, range }: PlanControlsProps): 
   return (
     <View style={styles.row}>
       {FIELDS.map((field) => (
-        <LabeledValue
+        <FieldButton
           key={field}
           label={t(`plans.fields.${field}.label`)}
           value={field === 'place' ? getPlaceLabel(place) : formatDayTitle(range[field])}
           onPress={() => setOpenField(field)}
-          style={styles.field}
         />
       ))}
       {openField === 'place' && (
@@ -69,6 +68,5 @@ export function PlanControls({ activityKey, place, range }: PlanControlsProps): 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
-  field: { flexGrow: 1, flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

@@ -3,13 +3,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChoiceList } from '@/components/Choices';
+import { FieldButton } from '@/components/FieldButton';
 import { Sheet } from '@/components/Sheet';
 import { useNow } from '@/contexts/NowContext';
 import { useFormatters } from '@/contexts/useFormatters';
 import { SPACING } from '@/theme';
 import { TownChooser } from '../places/TownChooser';
 import { getPlaceLabel } from '../places/userPlaces';
-import { FieldButton } from './FieldButton';
 import type { TripForm } from './TripForm';
 
 const FIELDS = ['start', 'date', 'mode'] as const;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/Icon';
-import { LabeledValue } from '@/components/LabeledValue';
-import { Touchable } from '@/components/Touchable';
+import { Icon } from './Icon';
+import { LabeledValue } from './LabeledValue';
+import { Touchable } from './Touchable';
 
 interface FieldButtonProps {
   label: string;
