@@ -31,5 +31,5 @@ it('says so when the record could not be erased', async () => {
 it('credits a source with its licence', async () => {
   await renderApp({ initialUrl: '/data' });
   fireEvent.press(await screen.findByRole('radio', { name: 'Sources' }));
-  expect(screen.getByRole('link', { name: /^Radar-DPC, .*CC BY-SA 4\.0$/ })).toBeVisible();
+  expect(screen.getByRole('link', { name: /^Radar-DPC, CC BY-SA 4\.0 · / })).toBeVisible();
 });
