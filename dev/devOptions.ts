@@ -14,6 +14,7 @@ export interface DevOptions {
 
 declare global {
   var copritiDevOptions: DevOptions | undefined;
+  var copritiDevFontScale: number | undefined;
   var copritiDevSettingsStore: SettingsStore;
 }
 

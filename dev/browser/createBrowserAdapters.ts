@@ -5,8 +5,10 @@ import { getDevOptions } from '../devOptions';
 import { textDateTimePicker } from '../textDateTimePicker';
 import { IframePageView } from './IframePageView';
 import { browserConnectivity } from './browserConnectivity';
+import { emulateFontScale } from './emulateFontScale';
 
 export function createBrowserAdapters(): DeviceAdapters {
+  emulateFontScale();
   return {
     appearance: { setColorScheme: () => {} },
     connectivity: browserConnectivity,
