@@ -83,3 +83,18 @@ it('keeps the place control when the forecast fails', async () => {
   expect(await screen.findByText('Forecast not available')).toBeOnTheScreen();
   expect(screen.getByLabelText('Where, Bologna')).toBeOnTheScreen();
 });
+
+it('judges skiing at a chosen ski area', async () => {
+  const getForecast = ({ url }: Request) => {
+    const isHigh = Number(new URL(url).searchParams.get('elevationM')) > 1500;
+    return createForecast({ overrideHour: () => (isHigh ? { tempC: -3, snowDepthM: 1 } : {}) });
+  };
+  await renderApp({
+    initialUrl: `/activity/skiing?placeId=${PLACE_IDS.bologna}`,
+    placeIds: [PLACE_IDS.bologna, 'ski-livigno'],
+    routes: { 'GET /forecast': getForecast },
+  });
+  fireEvent.press(await screen.findByLabelText('Where, Bologna'));
+  fireEvent.press(screen.getByLabelText(/^Livigno/));
+  expect(await screen.findByText('Good')).toBeOnTheScreen();
+});

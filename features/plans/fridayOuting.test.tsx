@@ -31,3 +31,11 @@ it("opens Saturday's day-trip verdict from a tap on the push", async () => {
   expect(await screen.findByTestId('plan-headline')).toHaveTextContent(/GoodSaturday/);
   expect(screen.getByLabelText('Where, Roma')).toBeOnTheScreen();
 });
+
+it("opens Saturday's Peak detail from a tap on the push for a mountain site", async () => {
+  const { services } = await renderApp();
+  await act(async () =>
+    services.pushGateway.fireTap({ kind: 'fridayOuting', placeId: 'peak-corno-grande', date: '2027-04-17' }),
+  );
+  expect(await screen.findByRole('radio', { name: 'Sat' })).toBeChecked();
+});
