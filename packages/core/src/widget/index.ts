@@ -1,0 +1,2 @@
+export * from './buildWidgetEntries';
+export * from './types';
