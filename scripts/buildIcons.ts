@@ -1,8 +1,9 @@
-// Renders the app icon, splash screen, notification icon and the accuracy page's picture from the portrait.
+// Renders the icons, splash screen, widget images and the accuracy page's picture from the portrait.
 import { writeFileSync } from 'node:fs';
 import sharp, { type Sharp } from 'sharp';
 import { buildPortraitSvg } from '@/components/portrait/buildPortraitSvg';
 import { COLORS } from '@/theme';
+import { writeWidgetImages } from './writeWidgetImages';
 
 const OUTPUT_DIRECTORY = 'assets/images';
 const PAGE_PORTRAIT_PATH = 'server/src/accuracy/page/resources/static/portrait.svg';
@@ -43,3 +44,4 @@ for (const [name, image] of Object.entries(IMAGES)) {
   void image.png({ palette: true }).toFile(`${OUTPUT_DIRECTORY}/${name}.png`);
 }
 writeFileSync(PAGE_PORTRAIT_PATH, xml);
+writeWidgetImages();

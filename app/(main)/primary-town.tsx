@@ -1,0 +1,1 @@
+export { PrimaryTownRedirect as default } from '@/features/widget/PrimaryTownRedirect';

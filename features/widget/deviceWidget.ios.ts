@@ -1,0 +1,1 @@
+export { iosWidget as deviceWidget } from './ios/iosWidget';
