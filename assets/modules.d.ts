@@ -15,3 +15,8 @@ declare module '*.html' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}

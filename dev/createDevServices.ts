@@ -2,6 +2,7 @@ import type { Services } from '@/services/Services';
 import { createApiClient } from '@/services/api/apiClient';
 import type { DeviceAdapters } from '@/services/createDeviceAdapters';
 import { openDeviceStorage } from '@/services/openDeviceStorage';
+import type { HomeWidget } from '@/services/widget/HomeWidget';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
@@ -24,7 +25,7 @@ async function createAdapters(): Promise<DeviceAdapters> {
   return (await import('@/services/createDeviceAdapters')).createDeviceAdapters();
 }
 
-export async function createDevServices(): Promise<Services> {
+export async function createDevServices(homeWidget: HomeWidget): Promise<Services> {
   const { apiUrl = getDevServerUrl(), pushPermission, seed } = getDevOptions();
   const storage = await openDeviceStorage();
   const clock = await joinScenario(apiUrl, storage.database);
@@ -36,5 +37,5 @@ export async function createDevServices(): Promise<Services> {
   const pushGateway = createFakePushGateway(api, AsyncStorage, pushPermission);
   pollRelayPushes(apiUrl, pushGateway.firePush);
 
-  return { ...storage, ...(await createAdapters()), api, apiUrl, clock, pushGateway };
+  return { ...storage, ...(await createAdapters()), api, apiUrl, clock, homeWidget, pushGateway };
 }

@@ -10,6 +10,7 @@ import type { PushGateway } from './push/PushGateway';
 import type { ReminderScheduler } from './reminders/ReminderScheduler';
 import type { SettingsStore } from './settings/settingsStore';
 import type { PageView } from './webView/PageView';
+import type { HomeWidget } from './widget/HomeWidget';
 
 /** Everything outside React that screens depend on. An entry point or a test constructs it. */
 export interface Services {
@@ -21,6 +22,7 @@ export interface Services {
   connectivity: Connectivity;
   database: SqlDatabase;
   dateTimePicker: DateTimePicker;
+  homeWidget: HomeWidget;
   locator: Locator;
   PageView: PageView;
   placeCatalog: PlaceCatalog;

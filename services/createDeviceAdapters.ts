@@ -9,7 +9,10 @@ import { createDeviceReminderScheduler } from './reminders/deviceReminderSchedul
 import { DevicePageView } from './webView/DevicePageView';
 
 /** The services that need a phone. */
-export type DeviceAdapters = Omit<Services, keyof DeviceStorage | 'api' | 'apiUrl' | 'clock' | 'pushGateway'>;
+export type DeviceAdapters = Omit<
+  Services,
+  keyof DeviceStorage | 'api' | 'apiUrl' | 'clock' | 'homeWidget' | 'pushGateway'
+>;
 
 export function createDeviceAdapters(): DeviceAdapters {
   return {

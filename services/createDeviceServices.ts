@@ -4,8 +4,9 @@ import { createApiClient } from './api/apiClient';
 import { createDeviceAdapters } from './createDeviceAdapters';
 import { openDeviceStorage } from './openDeviceStorage';
 import { createDevicePushGateway } from './push/devicePushGateway';
+import type { HomeWidget } from './widget/HomeWidget';
 
-export async function createDeviceServices(): Promise<Services> {
+export async function createDeviceServices(homeWidget: HomeWidget): Promise<Services> {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the app was bundled');
 
@@ -16,6 +17,7 @@ export async function createDeviceServices(): Promise<Services> {
     api,
     apiUrl,
     clock: systemClock,
+    homeWidget,
     pushGateway: createDevicePushGateway(api),
   };
 }

@@ -2,6 +2,7 @@ import { getTestTime } from '@copriti/core/testing';
 import { type EpochMs, systemClock } from '@copriti/core/time';
 import { createFakeLocator, type FakeLocator } from '@/dev/createFakeLocator';
 import { createFakeReminderScheduler } from '@/dev/createFakeReminderScheduler';
+import { createFakeWidget } from '@/dev/createFakeWidget';
 import { createFakePushGateway } from '@/dev/push/createFakePushGateway';
 import { seedStorage } from '@/dev/seedStorage';
 import { textDateTimePicker } from '@/dev/textDateTimePicker';
@@ -50,6 +51,7 @@ export async function createTestDevice(options: TestDeviceOptions = {}) {
     clock: systemClock,
     connectivity: network.connectivity,
     dateTimePicker: textDateTimePicker,
+    homeWidget: createFakeWidget(),
     locator: createFakeLocator(options.position),
     PageView: mapPage.PageView,
     pushGateway: createFakePushGateway(network.api, createMemoryStorage(), options.pushPermission),

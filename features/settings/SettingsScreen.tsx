@@ -20,6 +20,7 @@ export function SettingsScreen(): ReactNode {
         <View>
           <DisplaySettings />
           <SettingsLink href="/notifications" icon="bell-outline" title={t('notifications.title')} />
+          <SettingsLink href="/widget" icon="widgets-outline" title={t('widget.title')} />
           <SettingsLink href="/feedback" icon="email-outline" title={t('feedback.title')} />
           <SettingsLink href="/data" icon="shield-outline" title={t('settings.data.title')} />
         </View>

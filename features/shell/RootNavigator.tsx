@@ -8,6 +8,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useSettings } from '@/contexts/useSettings';
 import { FONT_FAMILIES } from '@/theme';
 import { useSavedPlacesQuery } from '../places/useSavedPlaces';
+import { WidgetPublisher } from '../widget/WidgetPublisher';
 import { ScreenStack } from './ScreenStack';
 
 const FONTS = {
@@ -28,13 +29,16 @@ export function RootNavigator(): ReactNode {
 
   if (!isReady) return null;
   return (
-    <ScreenStack>
-      <Stack.Protected guard={isOnboarded}>
-        <Stack.Screen name="(main)" />
-      </Stack.Protected>
-      <Stack.Protected guard={!isOnboarded}>
-        <Stack.Screen name="onboarding" />
-      </Stack.Protected>
-    </ScreenStack>
+    <>
+      <ScreenStack>
+        <Stack.Protected guard={isOnboarded}>
+          <Stack.Screen name="(main)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isOnboarded}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </ScreenStack>
+      <WidgetPublisher />
+    </>
   );
 }
