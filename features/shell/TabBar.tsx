@@ -19,8 +19,6 @@ const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const tabs = TABS.filter((tab) => state.routeNames.includes(tab.routeName));
-  if (tabs.length < 2) return null;
 
   return (
     <View
@@ -30,7 +28,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         { paddingBottom: insets.bottom, borderColor: colors.divider, backgroundColor: colors.background },
       ]}
     >
-      {tabs.map(({ routeName, labelKey, icon }) => {
+      {TABS.map(({ routeName, labelKey, icon }) => {
         const isSelected = state.routes[state.index]?.name === routeName;
         const color = isSelected ? 'text' : 'textSecondary';
         return (
@@ -54,6 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', borderTopWidth: 1 },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm },
+  bar: { flexDirection: 'row', paddingHorizontal: SPACING.sm, borderTopWidth: 1 },
+  // A long label gets a wider tab, which keeps it off the screen's edge.
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm },
 });
