@@ -5,6 +5,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { WeatherIcon } from '@/components/WeatherIcon';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useIsLargeText } from '@/contexts/useFontScale';
 import { useFormatters } from '@/contexts/useFormatters';
 import { SPACING } from '@/theme';
 
@@ -14,6 +15,7 @@ const ICON_SIZE = 30;
 export function SkiWeekStrip({ report: { skiDays, bestDay } }: { report: SnowReport }): ReactNode {
   const { colors } = useTheme();
   const { formatDayName } = useFormatters();
+  const widthStyle = useIsLargeText() ? styles.quarterWidth : styles.equalWidth;
   return (
     <View style={styles.strip}>
       {skiDays.map((skiDay) => {
@@ -21,14 +23,8 @@ export function SkiWeekStrip({ report: { skiDays, bestDay } }: { report: SnowRep
         const isBest = skiDay === bestDay;
         const color = isBest ? 'background' : 'text';
         return (
-          <View key={date} style={[styles.day, isBest && { backgroundColor: colors.text }]}>
-            <Text
-              variant="caption"
-              color={color}
-              maxFontSizeMultiplier={1.2}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
+          <View key={date} style={[styles.day, widthStyle, isBest && { backgroundColor: colors.text }]}>
+            <Text variant="caption" color={color}>
               {formatDayName(date, 'short')}
             </Text>
             {isHazardousSkiDay(skiDay) ? (
@@ -44,7 +40,9 @@ export function SkiWeekStrip({ report: { skiDays, bestDay } }: { report: SnowRep
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row' },
-  day: { flex: 1, alignItems: 'center', paddingTop: SPACING.xs, paddingBottom: 2, borderRadius: 10 },
+  strip: { flexDirection: 'row', flexWrap: 'wrap' },
+  equalWidth: { flex: 1 },
+  quarterWidth: { width: '25%' },
+  day: { alignItems: 'center', paddingTop: SPACING.xs, paddingBottom: 2, borderRadius: 10 },
   warning: { lineHeight: ICON_SIZE },
 });
