@@ -1,6 +1,10 @@
 export type SkyCondition =
   'clear' | 'partlyCloudy' | 'overcast' | 'fog' | 'drizzle' | 'rain' | 'heavyRain' | 'snow' | 'storm';
 
+export function isPrecipitationCode(weatherCode: number): boolean {
+  return weatherCode >= 51;
+}
+
 export function isStormCode(weatherCode: number): boolean {
   return weatherCode >= 95 && weatherCode <= 99;
 }
@@ -15,7 +19,7 @@ export function getSkyCondition(weatherCode: number): SkyCondition {
   if (isSnowCode(weatherCode)) return 'snow';
   if ([65, 67, 82].includes(weatherCode)) return 'heavyRain';
   if (weatherCode >= 61) return 'rain';
-  if (weatherCode >= 51) return 'drizzle';
+  if (isPrecipitationCode(weatherCode)) return 'drizzle';
   if (weatherCode >= 45) return 'fog';
   if (weatherCode === 3) return 'overcast';
   if (weatherCode === 2) return 'partlyCloudy';

@@ -1,5 +1,5 @@
 import { getPrecipitationKind, type PrecipitationKind } from '../advice';
-import type { Hour } from '../forecast';
+import type { SummaryHour } from '../forecast';
 import type { Locale } from '../locale';
 import type { PushText, SubscribedPlace } from '../notifications';
 import type { ImminentRain, Nowcast } from '../nowcast';
@@ -19,7 +19,7 @@ export interface RainPushInput {
   /** Hourly models cannot support a minute count. */
   source: Nowcast['source'];
   /** The forecast for the hour in which `rain` starts. It identifies snow and storms. */
-  startHour: Hour | undefined;
+  startHour: SummaryHour | undefined;
   now: EpochMs;
 }
 

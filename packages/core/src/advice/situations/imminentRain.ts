@@ -1,7 +1,6 @@
-import { findHour, type Hour } from '../../forecast';
+import { findHour, type Hour, isPrecipitationCode, isSnowCode, isStormCode } from '../../forecast';
 import { type ImminentRain, NOWCAST_STEP_COUNT, NOWCAST_STEP_MS } from '../../nowcast';
 import { MINUTE_MS, toEpochMs } from '../../time';
-import { isSnowHour, isStormHour } from '../hourConditions';
 import { findUmbrellaPeriod } from '../umbrella';
 import { findRainSituation } from './rain';
 import type { Situation, SituationContext } from './types';
@@ -15,10 +14,11 @@ export type PrecipitationKind = 'storm' | 'snow' | 'heavyRain' | 'rain';
 /** The radar does not report the kind, so it comes from the forecast for `hour`. */
 export function getPrecipitationKind(
   { intensity }: Pick<ImminentRain, 'intensity'>,
-  hour: Hour | undefined,
+  hour: Pick<Hour, 'weatherCode' | 'tempC'> | undefined,
 ): PrecipitationKind {
-  if (hour && isStormHour(hour)) return 'storm';
-  if (hour && (isSnowHour(hour) || (hour.precipMm === 0 && hour.tempC <= SNOW_MAX_TEMP_C))) return 'snow';
+  if (hour && isStormCode(hour.weatherCode)) return 'storm';
+  if (hour && isSnowCode(hour.weatherCode)) return 'snow';
+  if (hour && !isPrecipitationCode(hour.weatherCode) && hour.tempC <= SNOW_MAX_TEMP_C) return 'snow';
   return intensity === 'heavy' ? 'heavyRain' : 'rain';
 }
 
