@@ -1,6 +1,6 @@
 import type { AlertLevel } from '../alerts';
 import type { Hour } from '../forecast';
-import { createForecast, type ForecastOptions, getTestTime, TEST_DATE } from '../testing';
+import { createAlert, createForecast, type ForecastOptions, getTestTime, TEST_DATE } from '../testing';
 import { addDays, getRomeClockTime, getRomeInstant, toIsoInstant } from '../time';
 import {
   type ActivityConditions,
@@ -32,7 +32,7 @@ function formatBestHours({ bestDay: { bestHours } }: PlanResult) {
 
 function createAllDayAlert(level: AlertLevel) {
   const [validFrom, validTo] = [getTestTime('00:00'), getTestTime('00:00', 1)].map(toIsoInstant);
-  return { level, phenomenon: 'wind', validFrom: validFrom!, validTo: validTo! } as const;
+  return createAlert({ level, validFrom, validTo });
 }
 
 describe('verdict', () => {

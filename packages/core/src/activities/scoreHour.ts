@@ -1,9 +1,9 @@
 import { isFogHour, isGaleHour, isSnowHour, isStormHour } from '../advice/hourConditions';
 import { findSevereAlert } from '../alerts';
 import { findDay, type Hour } from '../forecast';
-import { NOWCAST_STEP_COUNT, NOWCAST_STEP_MS } from '../nowcast';
+import { hasRadarRain } from '../nowcast';
 import { SKIABLE_ABOVE_DEPTH_M } from '../snow/skiDay';
-import { type EpochMs, getRomeDate, HOUR_MS, MINUTE_MS, toEpochMs } from '../time';
+import { getRomeDate, HOUR_MS, toEpochMs } from '../time';
 import type { ActivityRules } from './activities';
 import { type ActivityConditions, type ScoredHour, WEATHER_FAILURES, type WeatherFailure } from './types';
 
@@ -17,17 +17,6 @@ function isPastHour(hour: Hour, rules: ActivityRules, { forecast, now }: Activit
   return day !== undefined && toEpochMs(day.sunset) <= now;
 }
 
-function hasRadarRain(start: EpochMs, end: EpochMs, { imminentRain, now }: ActivityConditions): boolean {
-  if (!imminentRain) return false;
-  const { minutesUntilStart, durationMinutes } = imminentRain;
-  const rainStart = now + minutesUntilStart * MINUTE_MS;
-  const rainEnd =
-    durationMinutes === null
-      ? now + NOWCAST_STEP_COUNT * NOWCAST_STEP_MS
-      : rainStart + durationMinutes * MINUTE_MS;
-  return rainStart < end && rainEnd > start;
-}
-
 /** Checks `hour` against every rule. The weather of a past hour is not examined. */
 export function scoreHour(hour: Hour, rules: ActivityRules, conditions: ActivityConditions): ScoredHour {
   if (isPastHour(hour, rules, conditions)) return { hour, failures: ['past'] };
@@ -35,7 +24,7 @@ export function scoreHour(hour: Hour, rules: ActivityRules, conditions: Activity
   const { needsClearSky = false, needsSnow = false } = rules;
   const start = toEpochMs(hour.time);
   const end = start + HOUR_MS;
-  const isWet = hour.precipProb > rules.maxPrecipProb || hasRadarRain(start, end, conditions);
+  const isWet = hour.precipProb > rules.maxPrecipProb || hasRadarRain(conditions, start, end);
   const cloudLimitPct = rules.needsDark ? CLEAR_NIGHT_CLOUD_LIMIT_PCT : CLEAR_DAY_CLOUD_LIMIT_PCT;
   const isFailing: Record<WeatherFailure, boolean> = {
     alert: findSevereAlert(conditions.alerts ?? [], start, end) !== undefined,

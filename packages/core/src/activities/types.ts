@@ -1,7 +1,6 @@
-import type { AlertPeriod } from '../alerts';
-import type { Forecast, Hour, HourRun } from '../forecast';
-import type { ImminentRain } from '../nowcast';
-import type { CalendarDate, EpochMs } from '../time';
+import type { AdviceInput } from '../advice';
+import type { Hour, HourRun } from '../forecast';
+import type { CalendarDate } from '../time';
 import type { ActivityKey } from './activities';
 
 export type ActivityVerdict = 'good' | 'fair' | 'no';
@@ -24,12 +23,7 @@ export type WeatherFailure = (typeof WEATHER_FAILURES)[number];
 
 export type FailureReason = WeatherFailure | 'past';
 
-export interface ActivityConditions {
-  forecast: Forecast;
-  now: EpochMs;
-  alerts?: readonly AlertPeriod[];
-  imminentRain?: ImminentRain | null;
-}
+export type ActivityConditions = Omit<AdviceInput, 'placeId'>;
 
 /** Both dates are inclusive. */
 export interface DateRange {

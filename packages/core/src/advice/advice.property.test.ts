@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { ALERT_LEVELS, ALERT_PHENOMENA } from '../alerts';
+import { ALERT_LEVELS, ALERT_PHENOMENA, ALERT_SOURCES } from '../alerts';
 import { DIALECT_CODES, LANGUAGES, UNIT_SYSTEMS } from '../locale';
 import { createLocale, getTestTime } from '../testing';
 import { createAdvice, HOUR_PRESETS, type HourSpan } from '../testing/adviceFactory';
@@ -28,6 +28,7 @@ function createTemperatureSpanArbitrary(firstHour: number, lastHour: number) {
 }
 
 const alertArbitrary = fc.record({
+  source: fc.constantFrom(...ALERT_SOURCES),
   level: fc.constantFrom(...ALERT_LEVELS),
   phenomenon: fc.constantFrom(...ALERT_PHENOMENA),
   validFrom: fc.constant(toIsoInstant(getTestTime('00:00'))),

@@ -1,5 +1,9 @@
+import { findSevereAlert } from '../alerts';
 import { findMaxBy } from '../collections';
 import { findHourRuns, type Hour, type HourRun } from '../forecast';
+import { hasRadarRain } from '../nowcast';
+import { HOUR_MS, toEpochMs } from '../time';
+import type { AdviceInput } from './types';
 
 const DRY_BELOW_PRECIP_PROB = 20;
 
@@ -11,10 +15,24 @@ export function isDryHour(hour: Hour): boolean {
   return hour.precipProb < DRY_BELOW_PRECIP_PROB;
 }
 
-/** All of `dateHours` when they are dry, otherwise the earliest longest dry run of `adviceHours`. */
-export function findDryWindow(dateHours: readonly Hour[], adviceHours: readonly Hour[]): DryWindow | null {
-  const isWholeDay = dateHours.every(isDryHour);
-  const runs = findHourRuns(isWholeDay ? dateHours : adviceHours, isDryHour);
+/** The hourly models can miss the rain that the radar shows, and know nothing of alerts. */
+function isDryAndSafe(hour: Hour, input: AdviceInput): boolean {
+  const start = toEpochMs(hour.time);
+  const end = start + HOUR_MS;
+  return (
+    isDryHour(hour) && !hasRadarRain(input, start, end) && !findSevereAlert(input.alerts ?? [], start, end)
+  );
+}
+
+/** All of `dateHours` when they are dry and safe, otherwise the earliest longest such run of `adviceHours`. */
+export function findDryWindow(
+  dateHours: readonly Hour[],
+  adviceHours: readonly Hour[],
+  input: AdviceInput,
+): DryWindow | null {
+  const isWindowHour = (hour: Hour): boolean => isDryAndSafe(hour, input);
+  const isWholeDay = dateHours.every(isWindowHour);
+  const runs = findHourRuns(isWholeDay ? dateHours : adviceHours, isWindowHour);
   const longestRun = findMaxBy(runs, (run) => run.hours.length);
   return longestRun ? { start: longestRun.start, end: longestRun.end, isWholeDay } : null;
 }

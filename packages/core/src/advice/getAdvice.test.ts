@@ -1,4 +1,4 @@
-import { createForecast, getTestTime, TEST_DATE } from '../testing';
+import { createAlert, createForecast, getTestTime, TEST_DATE } from '../testing';
 import { createAdvice, HOUR_PRESETS } from '../testing/adviceFactory';
 import { getRomeInstant, toIsoInstant } from '../time';
 import { getAdvice } from './getAdvice';
@@ -68,6 +68,40 @@ describe('dryWindow', () => {
 
   it('is the earliest run on a tie', () => {
     expect(createAdvice('06:00', [[14, 14, rain]]).dryWindow).toMatchObject(createPeriod('07:00', '14:00'));
+  });
+
+  it('excludes the hours of imminentRain', () => {
+    const imminentRain = { minutesUntilStart: 20, durationMinutes: 45, intensity: 'light' } as const;
+    expect(createAdvice('08:00', [], { imminentRain }).dryWindow).toEqual({
+      ...createPeriod('10:00', '22:00'),
+      isWholeDay: false,
+    });
+  });
+
+  it('excludes the hours of radarRainPeriod', () => {
+    const radarRainPeriod = createPeriod('09:15', '10:00');
+    expect(createAdvice('08:00', [], { radarRainPeriod }).dryWindow).toMatchObject(
+      createPeriod('10:00', '22:00'),
+    );
+  });
+
+  it('excludes the whole nowcast range when radarRainPeriod has no end', () => {
+    const radarRainPeriod = { start: toIsoInstant(getTestTime('09:15')), end: null };
+    expect(createAdvice('08:30', [], { radarRainPeriod }).dryWindow).toMatchObject(
+      createPeriod('11:00', '22:00'),
+    );
+  });
+
+  it.each(['orange', 'red'] as const)('excludes the hours of an alert of level %s', (level) => {
+    expect(createAdvice('08:00', [], { alerts: [createAlert({ level })] }).dryWindow).toMatchObject(
+      createPeriod('18:00', '22:00'),
+    );
+  });
+
+  it('keeps the hours of a yellow alert', () => {
+    expect(
+      createAdvice('08:00', [], { alerts: [createAlert({ level: 'yellow' })] }).dryWindow?.isWholeDay,
+    ).toBe(true);
   });
 
   it('is null without a dry waking hour', () => {

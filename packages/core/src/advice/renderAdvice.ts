@@ -1,3 +1,4 @@
+import { formatAlertLevel } from '../alerts';
 import type { Locale } from '../locale';
 import { renderSentence } from '../sentences';
 import { getRomeInstant } from '../time';
@@ -8,7 +9,9 @@ import type { Advice } from './types';
 const SAMPLE_RAIN_START = getRomeInstant('2027-01-01', '15:00');
 
 export function renderAdviceSentence(advice: Advice, locale: Locale): string {
-  return renderSentence(TODAY_CATALOG, advice, locale);
+  const alertParameters = advice.alert && { levelName: formatAlertLevel(advice.alert, locale.language) };
+  const parameters = { ...advice.parameters, ...alertParameters };
+  return renderSentence(TODAY_CATALOG, { ...advice, parameters }, locale);
 }
 
 /** The same situation in every language and dialect, for the dialect chooser. */

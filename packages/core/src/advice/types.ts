@@ -1,8 +1,8 @@
 import type { AlertPeriod } from '../alerts';
 import type { Forecast } from '../forecast';
-import type { ImminentRain } from '../nowcast';
+import type { RadarConditions } from '../nowcast';
 import type { Sentence } from '../sentences';
-import type { CalendarDate, EpochMs } from '../time';
+import type { CalendarDate } from '../time';
 import type { AdviceSentenceKey } from './catalogs/today';
 import type { Clothing } from './clothing';
 import type { DryWindow } from './dryWindow';
@@ -10,13 +10,10 @@ import type { UmbrellaPeriod } from './umbrella';
 
 export type Expression = 'happy' | 'worried' | 'asleep';
 
-export interface AdviceInput {
+export interface AdviceInput extends RadarConditions {
   placeId: string;
   forecast: Forecast;
-  now: EpochMs;
   alerts?: readonly AlertPeriod[];
-  /** Omit it for text that is read later: the sentence then has no minute count. */
-  imminentRain?: ImminentRain | null;
 }
 
 export interface Advice extends Clothing, Sentence<AdviceSentenceKey> {
@@ -28,5 +25,7 @@ export interface Advice extends Clothing, Sentence<AdviceSentenceKey> {
   /** `null` without umbrella hours, even when `imminentRain` sets `umbrella`. */
   rainPeriod: UmbrellaPeriod | null;
   dryWindow: DryWindow | null;
+  /** The orange or red alert that the sentence names. */
+  alert: AlertPeriod | null;
   expression: Expression;
 }

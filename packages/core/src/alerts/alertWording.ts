@@ -1,13 +1,13 @@
 import type { Language } from '../locale';
 import { renderAlertSentence } from './catalog';
-import type { Alert } from './types';
+import type { AlertPeriod } from './types';
 
 /** "Orange alert". A MeteoAlarm warning is not an official alert, so it has a different noun. */
-export function formatAlertLevel({ source, level }: Alert, language: Language): string {
+export function formatAlertLevel({ source, level }: AlertPeriod, language: Language): string {
   return renderAlertSentence(`${source}.${level}`, language);
 }
 
 /** In the letter case that `language` uses inside a sentence. */
-export function formatAlertPhenomenon({ phenomenon }: Alert, language: Language): string {
+export function formatAlertPhenomenon({ phenomenon }: AlertPeriod, language: Language): string {
   return renderAlertSentence(phenomenon, language);
 }

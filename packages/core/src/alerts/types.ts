@@ -43,7 +43,7 @@ export interface Alert {
 }
 
 /** The fields of an alert that the advice and activity rules read. */
-export type AlertPeriod = Pick<Alert, 'level' | 'phenomenon' | 'validFrom' | 'validTo'>;
+export type AlertPeriod = Pick<Alert, 'source' | 'level' | 'phenomenon' | 'validFrom' | 'validTo'>;
 
 export interface AlertSourceState {
   /** When false, the absence of alerts from this source means unknown. */

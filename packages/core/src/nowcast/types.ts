@@ -2,6 +2,7 @@ import { type EpochMs, type IsoInstant, MINUTE_MS } from '../time';
 
 export const NOWCAST_STEP_MS = 5 * MINUTE_MS;
 export const NOWCAST_STEP_COUNT = 24;
+export const NOWCAST_RANGE_MS = NOWCAST_STEP_COUNT * NOWCAST_STEP_MS;
 
 export interface NowcastStep {
   time: IsoInstant;

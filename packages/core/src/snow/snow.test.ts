@@ -1,5 +1,5 @@
 import type { Hour } from '../forecast';
-import { createLocale, findCatalogProblems, getTestTime, TEST_DATE } from '../testing';
+import { createAlert, createLocale, findCatalogProblems, getTestTime, TEST_DATE } from '../testing';
 import { createForecastFromSpans, type HourSpan } from '../testing/adviceFactory';
 import { removeHour } from '../testing/outingFactory';
 import { countDaysBetween, toIsoInstant } from '../time';
@@ -84,9 +84,7 @@ describe('best ski day', () => {
   it('is not a day with an orange alert', () => {
     const validFrom = toIsoInstant(getTestTime('00:00'));
     const validTo = toIsoInstant(getTestTime('00:00', 2));
-    expect(
-      findBestDayIndex([], { alerts: [{ level: 'orange', phenomenon: 'avalanche', validFrom, validTo }] }),
-    ).toBe(2);
+    expect(findBestDayIndex([], { alerts: [createAlert({ validFrom, validTo })] })).toBe(2);
   });
 
   it.each([

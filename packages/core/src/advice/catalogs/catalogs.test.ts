@@ -1,6 +1,8 @@
-import { DIALECT_CODES, LANGUAGES } from '../../locale';
+import { ALERT_SOURCES, formatAlertLevel } from '../../alerts';
+import { findMaxBy } from '../../collections';
+import { DIALECT_CODES, type Language, LANGUAGES } from '../../locale';
 import { renderSentence, type SentenceCatalog } from '../../sentences';
-import { createLocale, findCatalogProblems, getTestTime } from '../../testing';
+import { createAlert, createLocale, findCatalogProblems, getTestTime } from '../../testing';
 import { HOURLY_CATALOG } from './hourly';
 import { TODAY_CATALOG } from './today';
 import { WEEK_CATALOG } from './week';
@@ -21,13 +23,20 @@ const PARAMETERS = {
   tempC: 20,
 };
 
+function getLongestLevelName(sentenceKey: string, language: Language) {
+  const level = sentenceKey.startsWith('red') ? 'red' : 'orange';
+  const names = ALERT_SOURCES.map((source) => formatAlertLevel(createAlert({ source, level }), language));
+  return findMaxBy(names, (name) => name.length) ?? '';
+}
+
 function renderAllSentences(catalog: SentenceCatalog) {
   return LOCALES.flatMap((locale) =>
-    Object.entries(catalog.languages[locale.language]).flatMap(([sentenceKey, variants]) =>
-      variants.map((_variant, variantIndex) =>
-        renderSentence(catalog, { sentenceKey, parameters: PARAMETERS, variantIndex }, locale),
-      ),
-    ),
+    Object.entries(catalog.languages[locale.language]).flatMap(([sentenceKey, variants]) => {
+      const parameters = { ...PARAMETERS, levelName: getLongestLevelName(sentenceKey, locale.language) };
+      return variants.map((_variant, variantIndex) =>
+        renderSentence(catalog, { sentenceKey, parameters, variantIndex }, locale),
+      );
+    }),
   );
 }
 

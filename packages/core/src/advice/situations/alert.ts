@@ -19,5 +19,5 @@ export function findAlertSituation({ alerts = [], now }: SituationContext): Situ
   if (!alert) return null;
   // From 22:00 the advice date is tomorrow, but an alert in force still belongs to today.
   const dayOffset = getRomeDate(alert.validFrom) > getRomeDate(now) ? 1 : 0;
-  return { sentenceKey: getAlertKey(alert), parameters: { dayOffset }, isWarning: true };
+  return { sentenceKey: getAlertKey(alert), parameters: { dayOffset }, isWarning: true, alert };
 }

@@ -1,5 +1,5 @@
 import { findHour, type Hour, isPrecipitationCode, isSnowCode, isStormCode } from '../../forecast';
-import { type ImminentRain, NOWCAST_STEP_COUNT, NOWCAST_STEP_MS } from '../../nowcast';
+import { type ImminentRain, NOWCAST_RANGE_MS } from '../../nowcast';
 import { MINUTE_MS, toEpochMs } from '../../time';
 import { findUmbrellaPeriod } from '../umbrella';
 import { findRainSituation } from './rain';
@@ -7,7 +7,6 @@ import type { Situation, SituationContext } from './types';
 
 const SNOW_MAX_TEMP_C = 1;
 const ENDING_SOON_MAX_MINUTES = 30;
-const NOWCAST_RANGE_MS = NOWCAST_STEP_COUNT * NOWCAST_STEP_MS;
 
 export type PrecipitationKind = 'storm' | 'snow' | 'heavyRain' | 'rain';
 

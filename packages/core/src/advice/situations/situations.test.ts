@@ -1,7 +1,7 @@
 import type { AlertPeriod } from '../../alerts';
 import { getUpcomingHours } from '../../forecast';
 import type { ImminentRain } from '../../nowcast';
-import { createLocale, getTestTime } from '../../testing';
+import { createAlert, createLocale, getTestTime } from '../../testing';
 import {
   createAdvice,
   createForecastFromSpans,
@@ -120,15 +120,9 @@ describe('imminentRain', () => {
 });
 
 describe('alerts', () => {
-  function createAlert(overrides: Partial<AlertPeriod> = {}): AlertPeriod {
+  function createAfternoonAlert(overrides: Partial<AlertPeriod> = {}) {
     const validFrom = toIsoInstant(getTestTime('12:00'));
-    return {
-      level: 'orange',
-      phenomenon: 'storm',
-      validFrom,
-      validTo: toIsoInstant(getTestTime('23:00')),
-      ...overrides,
-    };
+    return createAlert({ validFrom, validTo: toIsoInstant(getTestTime('23:00')), ...overrides });
   }
 
   it.each<[AdviceSentenceKey, Partial<AlertPeriod>]>([
@@ -138,17 +132,25 @@ describe('alerts', () => {
     ['redAlert', { level: 'red', phenomenon: 'avalanche' }],
     ['rainSoon', { level: 'yellow' }],
   ])('selects %s for %j with imminent rain', (expected, overrides) => {
-    const input = { alerts: [createAlert(overrides)], imminentRain: RAIN_IN_20_MINUTES };
+    const input = { alerts: [createAfternoonAlert(overrides)], imminentRain: RAIN_IN_20_MINUTES };
     expect(createAdvice('08:00', [], input).sentenceKey).toBe(expected);
   });
 
+  it.each([
+    ['dpc', /^Allerta arancione/],
+    ['meteoalarm', /^Avviso arancione/],
+  ] as const)('names an alert from %s as its banner does', (source, expected) => {
+    const advice = createAdvice('08:00', [], { alerts: [createAfternoonAlert({ source })] });
+    expect(renderAdviceSentence(advice, createLocale())).toMatch(expected);
+  });
+
   it('ignores an expired alert', () => {
-    expect(createAdvice('23:01', [], { alerts: [createAlert()] }).sentenceKey).toBe('nightSunny');
+    expect(createAdvice('23:01', [], { alerts: [createAfternoonAlert()] }).sentenceKey).toBe('nightSunny');
   });
 
   it('assigns an alert in force after 22:00 to today', () => {
     expect(
-      renderAdviceSentence(createAdvice('22:30', [], { alerts: [createAlert()] }), createLocale()),
+      renderAdviceSentence(createAdvice('22:30', [], { alerts: [createAfternoonAlert()] }), createLocale()),
     ).toMatch(/oggi/i);
   });
 });

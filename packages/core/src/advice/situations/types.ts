@@ -1,3 +1,4 @@
+import type { AlertPeriod } from '../../alerts';
 import type { Hour } from '../../forecast';
 import type { SentenceParameters } from '../../sentences';
 import type { AdviceSentenceKey } from '../catalogs/today';
@@ -15,4 +16,5 @@ export interface Situation {
   sentenceKey: AdviceSentenceKey;
   parameters?: SentenceParameters;
   isWarning?: boolean;
+  alert?: AlertPeriod;
 }
