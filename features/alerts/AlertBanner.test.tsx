@@ -45,13 +45,12 @@ it('leads the sentence with an orange alert', async () => {
 });
 
 it.each([
-  ['yellow', 1],
-  ['orange', 0],
-] as const)('during level %s suggests %d dry windows', async (level, expectedCount) => {
+  ['yellow', /^To go out and stay dry.*All day/],
+  ['orange', /^To go out and stay dry.*18.*22/],
+] as const)('during level %s has the dry window %s', async (level, expectedLabel) => {
   await renderApp({ routes: serveAlerts(createAlert({ level })) });
-  await screen.findByTestId('advice-sentence');
   await screen.findByTestId('alert-banner');
-  expect(screen.queryAllByText('To go out and stay dry')).toHaveLength(expectedCount);
+  expect(await screen.findByLabelText(expectedLabel)).toBeVisible();
 });
 
 it('shows the alert when the forecast fails', async () => {
