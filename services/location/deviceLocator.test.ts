@@ -72,6 +72,19 @@ describe('on iOS', () => {
     expect(await createDeviceLocator().requestPermission()).toBe(false);
   });
 
+  it('takes no fix in the background', async () => {
+    AppState.currentState = 'background';
+    stubPosition(44.65, 10.93);
+    expect(await createDeviceLocator().getPosition()).toBe('unavailable');
+  });
+
+  it('reports a refusal that arrives in the background as unavailable', async () => {
+    stubPositionError(ERROR_CODES.PERMISSION_DENIED);
+    const resultPromise = createDeviceLocator().getPosition();
+    AppState.currentState = 'background';
+    expect(await resultPromise).toBe('unavailable');
+  });
+
   it('reports a timeout as unavailable', async () => {
     stubPositionError(ERROR_CODES.TIMEOUT);
     expect(await createDeviceLocator().getPosition()).toBe('unavailable');

@@ -51,10 +51,21 @@ function requestIosPermission(): Promise<boolean> {
   });
 }
 
+/**
+ * iOS also mounts the app for the widget's background task. There Core Location refuses a fix with the same
+ * error as for a revoked permission.
+ */
+async function readForegroundPosition(): Promise<PositionResult> {
+  const isInBackground = (): boolean => AppState.currentState === 'background';
+  if (isInBackground()) return 'unavailable';
+  const result = await readPosition();
+  return result === 'denied' && isInBackground() ? 'unavailable' : result;
+}
+
 /** Each fix may prompt, because after "Allow Once" expires it would otherwise time out for ever. */
 function createIosLocator(): PlatformLocator {
   Geolocation.setRNConfiguration({ skipPermissionRequests: false, authorizationLevel: 'whenInUse' });
-  return { requestPermission: requestIosPermission, getPosition: readPosition };
+  return { requestPermission: requestIosPermission, getPosition: readForegroundPosition };
 }
 
 export function createDeviceLocator(): Locator {
