@@ -1,14 +1,14 @@
 import { ExpoRoot } from 'expo-router';
-import { type ReactNode, use } from 'react';
-import { ServicesContext } from './contexts/ServicesContext';
-import type { Services } from './services/Services';
+import type { ReactNode } from 'react';
+import { ServicesProvider } from './features/shell/ServicesProvider';
+import type { LoadServices } from './services/servicesLoader';
 
 const routeContext = require.context('./app');
 
-export function App({ servicesPromise }: { servicesPromise: Promise<Services> }): ReactNode {
+export function App({ loadServices }: { loadServices: LoadServices }): ReactNode {
   return (
-    <ServicesContext value={use(servicesPromise)}>
+    <ServicesProvider loadServices={loadServices}>
       <ExpoRoot context={routeContext} />
-    </ServicesContext>
+    </ServicesProvider>
   );
 }

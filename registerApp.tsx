@@ -1,16 +1,19 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { Suspense } from 'react';
 import { App } from './App';
+import { registerWidgetRefresh } from './features/widget/registerWidgetRefresh';
 import type { Services } from './services/Services';
+import { createServicesLoader } from './services/servicesLoader';
+import type { HomeWidget } from './services/widget/HomeWidget';
 
-/** The splash screen stays until `servicesPromise` has resolved and the first screen can be drawn. */
-export function registerApp(servicesPromise: Promise<Services>): void {
+/** Registers the screens and the widget's task. The splash screen stays until the first screen can be drawn. */
+export function registerApp(
+  homeWidget: HomeWidget,
+  createServices: (homeWidget: HomeWidget) => Promise<Services>,
+): void {
+  const loadServices = createServicesLoader(() => createServices(homeWidget));
   void preventAutoHideAsync();
-  registerRootComponent(() => (
-    <Suspense>
-      <App servicesPromise={servicesPromise} />
-    </Suspense>
-  ));
+  registerRootComponent(() => <App loadServices={loadServices} />);
+  registerWidgetRefresh(homeWidget, loadServices);
 }

@@ -1,5 +1,4 @@
 import { deviceWidget } from '@/features/widget/deviceWidget';
-import { registerWidgetRefresh } from '@/features/widget/registerWidgetRefresh';
 import { Platform } from 'react-native';
 import { registerApp } from '../registerApp';
 import { createDevServices } from './createDevServices';
@@ -7,6 +6,4 @@ import { createFakeWidget } from './createFakeWidget';
 import { getDevOptions } from './devOptions';
 
 const homeWidget = Platform.OS === 'web' ? createFakeWidget(getDevOptions().widgetPlatform) : deviceWidget;
-const servicesPromise = createDevServices(homeWidget);
-registerApp(servicesPromise);
-registerWidgetRefresh(homeWidget, servicesPromise);
+registerApp(homeWidget, createDevServices);

@@ -1,37 +1,46 @@
+import type { Language } from '@copriti/core/locale';
 import type { ErrorBoundaryProps } from 'expo-router';
-import { hideAsync } from 'expo-splash-screen';
-import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
-import { LanguageProvider } from '@/contexts/LanguageProvider';
-import { ThemeProvider } from '@/contexts/ThemeContext';
+import { ColorSchemeProvider, useResolvedScheme } from '@/contexts/ThemeContext';
+import { useSettings } from '@/contexts/useSettings';
+import { STRINGS } from '@/locales/createI18n';
+import type { Settings } from '@/services/settings/settings';
+import { COLORS, SCREEN_PADDING } from '@/theme';
+import { useHideSplashScreen } from './useHideSplashScreen';
 
-function CrashMessage({ onRetry }: { onRetry: () => void }): ReactNode {
-  const { t } = useTranslation();
+interface CrashScreenProps {
+  language: Language;
+  theme?: Settings['theme'];
+  onRetry: () => void;
+}
+
+/** Needs no provider above it, because the services or a provider may be what failed. */
+export function CrashScreen({ language, theme = 'system', onRetry }: CrashScreenProps): ReactNode {
+  const { crash, retry } = STRINGS[language].common;
+  const scheme = useResolvedScheme(theme);
+  const isReady = useHideSplashScreen();
+
+  if (!isReady) return null;
   return (
-    <Screen>
-      <EmptyState
-        expression="worried"
-        title={t('common.crash.title')}
-        message={t('common.crash.message')}
-        action={{ label: t('common.retry'), onPress: onRetry }}
-      />
-    </Screen>
+    <ColorSchemeProvider scheme={scheme}>
+      <ScrollView
+        style={{ backgroundColor: COLORS[scheme].background }}
+        contentContainerStyle={styles.content}
+      >
+        <EmptyState expression="worried" {...crash} action={{ label: retry, onPress: onRetry }} />
+      </ScrollView>
+    </ColorSchemeProvider>
   );
 }
 
-/** Replaces the root layout, and therefore its providers, when rendering throws. */
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
-  useEffect(() => {
-    void hideAsync();
-  }, []);
-
-  return (
-    <LanguageProvider>
-      <ThemeProvider>
-        <CrashMessage onRetry={retry} />
-      </ThemeProvider>
-    </LanguageProvider>
-  );
+/** Replaces the root layout when rendering throws. */
+export function RootErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
+  const { language, theme } = useSettings();
+  return <CrashScreen language={language} theme={theme} onRetry={retry} />;
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: SCREEN_PADDING },
+});
