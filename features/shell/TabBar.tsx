@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -22,7 +22,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   return (
     <View
-      role="tablist"
+      // VoiceOver announces tabs only inside the role `tabbar`, which Android rejects.
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
       style={[
         styles.bar,
         { paddingBottom: insets.bottom, borderColor: colors.divider, backgroundColor: colors.background },
