@@ -1,9 +1,12 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const config = require('./metro.base.config');
 
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [__dirname];
-config.transformer.babelTransformerPath = require.resolve('react-native-svg-transformer/expo');
-config.resolver.assetExts = config.resolver.assetExts.filter((extension) => extension !== 'svg');
-config.resolver.sourceExts.push('svg');
+// Release builds refuse cleartext traffic on both platforms.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (URL.parse(apiUrl)?.protocol !== 'https:') {
+  throw new Error(`EXPO_PUBLIC_API_URL must be the server's https:// address, but is ${apiUrl}`);
+}
+
+// The address is inlined into transformed modules, so those cached for another address must not be reused.
+config.cacheVersion = apiUrl;
 
 module.exports = config;

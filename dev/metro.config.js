@@ -1,4 +1,4 @@
-const config = require('../metro.config');
+const config = require('../metro.base.config');
 
 // expo-sqlite runs on WebAssembly in the browser preview.
 config.resolver.assetExts.push('wasm');
