@@ -77,4 +77,17 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['scripts/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'zod',
+          message: 'Import zod/v3: Metro bundles and evaluates every locale of the main entry.',
+        },
+      ],
+    },
+  },
 ]);

@@ -1,9 +1,9 @@
 import { TextField } from '@/components/TextField';
 import type { DateTimePicker, DateTimePickerProps } from '@/services/pickers/DateTimePicker';
+import { calendarDateSchema, clockTimeSchema } from '@/services/timeSchemas';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
 
-const VALUE_SCHEMAS = { date: z.iso.date(), time: z.iso.time({ precision: -1 }) };
+const VALUE_SCHEMAS = { date: calendarDateSchema, time: clockTimeSchema };
 
 function TextPicker({ mode, value, minValue, maxValue, onChange }: DateTimePickerProps): ReactNode {
   function handleChangeText(text: string): void {

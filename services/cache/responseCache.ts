@@ -1,6 +1,6 @@
 import { CACHE_EXPIRED_AFTER_MS } from '@copriti/core/forecast';
-import { type IsoInstant, toIsoInstant } from '@copriti/core/time';
-import type { z } from 'zod';
+import { type IsoInstant, toEpochMs, toIsoInstant } from '@copriti/core/time';
+import type { z } from 'zod/v3';
 import type { Services } from '../Services';
 import type { ApiClient } from '../api/apiClient';
 import { parseStoredJson } from '../parseStoredJson';
@@ -32,7 +32,7 @@ export async function readCacheEntry<Data>(
     'SELECT fetched_at AS fetchedAt, body FROM response_cache WHERE cache_key = ?',
     [resource.cacheKey],
   );
-  if (!row) return null;
+  if (!row || Number.isNaN(toEpochMs(row.fetchedAt))) return null;
 
   const result = resource.schema.safeParse(parseStoredJson(row.body));
   return result.success ? { data: result.data, fetchedAt: row.fetchedAt } : null;

@@ -1,5 +1,5 @@
 import type { PushPreferences } from '@copriti/core/notifications';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { type ApiClient, getResponseData } from '../api/apiClient';
 import { parseStoredJson } from '../parseStoredJson';
 import type { KeyValueStorage } from '../settings/settingsStore';

@@ -1,11 +1,12 @@
 import type { Clock } from '@copriti/core/time';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
+import { addTapListener } from '../push/addTapListener';
 import type { Reminder, ReminderScheduler } from './ReminderScheduler';
 
 const CHANNEL_ID = 'planReminder';
-const reminderDataSchema = z.object({ planId: z.int() });
+const reminderDataSchema = z.object({ planId: z.number().int() });
 
 function getIdentifier({ planId }: Reminder): string {
   return `plan-${planId}`;
@@ -40,17 +41,6 @@ export function createDeviceReminderScheduler(clock: Clock): ReminderScheduler {
       }
     },
 
-    onTap(handler) {
-      function handleResponse(response: Notifications.NotificationResponse | null): void {
-        const { data } = reminderDataSchema.safeParse(response?.notification.request.content.data);
-        if (!data) return;
-        Notifications.clearLastNotificationResponse();
-        handler(data.planId);
-      }
-
-      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-      handleResponse(Notifications.getLastNotificationResponse());
-      return () => subscription.remove();
-    },
+    onTap: (handler) => addTapListener((value) => reminderDataSchema.safeParse(value).data?.planId, handler),
   };
 }

@@ -1,7 +1,8 @@
 import { DIALECT_CODES, type Language, LANGUAGES, type Locale, UNIT_SYSTEMS } from '@copriti/core/locale';
 import type { NotificationPrefs } from '@copriti/core/notifications';
 import type { Place } from '@copriti/core/places';
-import { z } from 'zod';
+import { z } from 'zod/v3';
+import { clockTimeSchema } from '../timeSchemas';
 
 export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
 
@@ -31,7 +32,7 @@ const notificationPrefsSchema = z.object({
   rainSoon: z.boolean().catch(true),
   alerts: z.boolean().catch(true),
   morningTip: z.boolean().catch(true),
-  morningTime: z.iso.time({ precision: -1 }).catch('07:00'),
+  morningTime: clockTimeSchema.catch('07:00'),
   fridayOuting: z.boolean().catch(false),
   outingPlaceId: z.string().nullable().catch(null),
   freshSnow: z.boolean().catch(false),

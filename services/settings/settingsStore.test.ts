@@ -25,6 +25,16 @@ it('keeps the valid fields beside an invalid one', async () => {
   expect(store.getSettings()).toMatchObject({ language: 'es', theme: 'system' });
 });
 
+it('resets a corrupt nested value alone', async () => {
+  const settings =
+    '{"currentPlace":{"lat":"x"},"notificationPrefs":{"rainSoon":false,"morningTime":"25:00"}}';
+  const store = await openSettingsStore(createMemoryStorage({ settings }), 'it');
+  expect(store.getSettings()).toMatchObject({
+    currentPlace: null,
+    notificationPrefs: { rainSoon: false, morningTime: '07:00' },
+  });
+});
+
 it.each([
   [['nl', 'de', 'it'], 'de'],
   [['ja', null], 'en'],
