@@ -7,9 +7,10 @@ import {
 } from '@copriti/core/alerts';
 import type { Place } from '@copriti/core/places';
 import { MINUTE_MS } from '@copriti/core/time';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { getResponseData } from '@/services/api/apiClient';
 import type { CachedResource } from '@/services/cache/responseCache';
+import { instantSchema } from '@/services/timeSchemas';
 
 const ALERTS_STALE_TIME_MS = 5 * MINUTE_MS;
 
@@ -20,18 +21,18 @@ const alertSchema = z.object({
   areaName: z.string(),
   level: z.enum(ALERT_LEVELS),
   phenomenon: z.enum(ALERT_PHENOMENA),
-  validFrom: z.iso.datetime(),
-  validTo: z.iso.datetime(),
-  issuedAt: z.iso.datetime(),
+  validFrom: instantSchema,
+  validTo: instantSchema,
+  issuedAt: instantSchema,
   text: z.string(),
   englishText: z.string().nullable(),
   note: z.string().nullable(),
 });
-const sourceStateSchema = z.object({ isCurrent: z.boolean(), checkedAt: z.iso.datetime().nullable() });
+const sourceStateSchema = z.object({ isCurrent: z.boolean(), checkedAt: instantSchema.nullable() });
 const reportSchema = z.object({
   areaCode: z.string().nullable(),
   alerts: z.array(alertSchema),
-  sources: z.record(z.enum(ALERT_SOURCES), sourceStateSchema),
+  sources: z.object({ dpc: sourceStateSchema, meteoalarm: sourceStateSchema }),
 });
 
 export function getAlertsResource(place: Place): CachedResource<AlertReport> {

@@ -1,14 +1,15 @@
 import type { Forecast } from '@copriti/core/forecast';
 import { type ForecastPoint, roundPosition } from '@copriti/core/places';
 import { MINUTE_MS } from '@copriti/core/time';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { getResponseData } from '@/services/api/apiClient';
 import type { CachedResource } from '@/services/cache/responseCache';
+import { calendarDateSchema, instantSchema } from '@/services/timeSchemas';
 
 const FORECAST_STALE_TIME_MS = 15 * MINUTE_MS;
 
 export const hourSchema = z.object({
-  time: z.iso.datetime(),
+  time: instantSchema,
   tempC: z.number(),
   feelsC: z.number(),
   precipMm: z.number(),
@@ -24,13 +25,13 @@ export const hourSchema = z.object({
 });
 
 export const daySchema = z.object({
-  date: z.iso.date(),
+  date: calendarDateSchema,
   minC: z.number(),
   maxC: z.number(),
   precipSumMm: z.number(),
   precipProbMax: z.number(),
-  sunrise: z.iso.datetime(),
-  sunset: z.iso.datetime(),
+  sunrise: instantSchema,
+  sunset: instantSchema,
   snowfallSumCm: z.number(),
   weatherCodeDom: z.number(),
   spread: z.number().nullable(),
@@ -38,7 +39,7 @@ export const daySchema = z.object({
 });
 
 const forecastSchema = z.object({
-  fetchedAt: z.iso.datetime(),
+  fetchedAt: instantSchema,
   hours: z.array(hourSchema),
   days: z.array(daySchema),
 });

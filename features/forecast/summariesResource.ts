@@ -1,9 +1,10 @@
 import type { ForecastSummary } from '@copriti/core/forecast';
 import { type ForecastPoint, roundPosition } from '@copriti/core/places';
 import { HOUR_MS } from '@copriti/core/time';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { getResponseData } from '@/services/api/apiClient';
 import type { CachedResource } from '@/services/cache/responseCache';
+import { instantSchema } from '@/services/timeSchemas';
 import { daySchema, hourSchema } from './forecastResource';
 
 const SUMMARIES_STALE_TIME_MS = HOUR_MS;
@@ -15,7 +16,7 @@ const summaryDaySchema = daySchema
 const summariesSchema = z.array(
   z
     .object({
-      fetchedAt: z.iso.datetime(),
+      fetchedAt: instantSchema,
       hours: z.array(summaryHourSchema),
       days: z.array(summaryDaySchema),
     })

@@ -1,8 +1,9 @@
 import { ACTIVITY_KEYS, type ActivitySuggestion } from '@copriti/core/activities';
 import type { Href } from 'expo-router';
-import { z } from 'zod';
+import { z } from 'zod/v3';
+import { calendarDateSchema } from '@/services/timeSchemas';
 
-const optionalDateSchema = z.iso.date().optional().catch(undefined);
+const optionalDateSchema = calendarDateSchema.optional().catch(undefined);
 
 export const planParametersSchema = z.object({
   activityKey: z.enum(ACTIVITY_KEYS),

@@ -3,6 +3,7 @@ import { toEpochMs } from '@copriti/core/time';
 import { buildWidgetEntries } from '@copriti/core/widget';
 import type { Services } from '@/services/Services';
 import { type CachedResource, readCacheEntry, refreshCacheEntry } from '@/services/cache/responseCache';
+import type { LoadServices } from '@/services/servicesLoader';
 import type { HomeWidget } from '@/services/widget/HomeWidget';
 import { getAlertsResource } from '../alerts/alertsResource';
 import { getForecastResource } from '../forecast/forecastResource';
@@ -55,6 +56,6 @@ async function refreshWidget(services: Services): Promise<void> {
 }
 
 /** The system can start the bundle only to run this task, so it is registered before the services are ready. */
-export function registerWidgetRefresh(homeWidget: HomeWidget, servicesPromise: Promise<Services>): void {
-  homeWidget.registerRefreshTask(async () => refreshWidget(await servicesPromise));
+export function registerWidgetRefresh(homeWidget: HomeWidget, loadServices: LoadServices): void {
+  homeWidget.registerRefreshTask(async () => refreshWidget(await loadServices()));
 }

@@ -84,7 +84,7 @@ describe('while the app is open', () => {
 describe('while the app is closed', () => {
   async function runFirstRefresh(options?: TestDeviceOptions) {
     const device = await createTestDevice(options);
-    registerWidgetRefresh(device.services.homeWidget, Promise.resolve(device.services));
+    registerWidgetRefresh(device.services.homeWidget, async () => device.services);
     await device.services.homeWidget.runRefreshTask();
     return device;
   }
