@@ -47,8 +47,19 @@ export function ChoiceList<Value>(props: ChoicesProps<Value>): ReactNode {
   );
 }
 
-/** Exclusive choices on one line, which scrolls to the screen's edges. Place it inside the screen padding. */
+/**
+ * Exclusive choices on one line, which scrolls to the screen's edges. Place it inside the screen padding.
+ * With large text they wrap instead, since the selected one could be out of view.
+ */
 export function ChoiceRow<Value>(props: ChoicesProps<Value>): ReactNode {
+  const buttons = <ChoiceButtons {...props} style={styles.rowButton} />;
+  if (useIsLargeText()) {
+    return (
+      <View role="radiogroup" style={[styles.grid, styles.wrappedRow]}>
+        {buttons}
+      </View>
+    );
+  }
   return (
     <ScrollView
       role="radiogroup"
@@ -58,7 +69,7 @@ export function ChoiceRow<Value>(props: ChoicesProps<Value>): ReactNode {
       style={styles.row}
       contentContainerStyle={styles.rowContent}
     >
-      <ChoiceButtons {...props} style={styles.rowButton} />
+      {buttons}
     </ScrollView>
   );
 }
@@ -76,6 +87,7 @@ export function ChoiceGrid<Value>(props: ChoicesProps<Value>): ReactNode {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_PADDING },
+  wrappedRow: { marginRight: -SPACING.lg },
   rowContent: { paddingLeft: SCREEN_PADDING, paddingRight: SCREEN_PADDING - SPACING.lg },
   // Unlike a gap, padding counts towards the minimum touch width, so a week of short labels fits on one line.
   rowButton: { paddingRight: SPACING.lg },

@@ -16,7 +16,7 @@ interface TownChooserProps {
   /** The follow-me entry is offered wherever municipalities are, unless this is `false`. */
   hasCurrentPlace?: boolean;
   onSelect: (place: Place) => void;
-  /** Also called after `onSelect`. */
+  /** Also called before `onSelect`. */
   onClose: () => void;
 }
 
@@ -35,8 +35,8 @@ export function TownChooser({
   ];
 
   function selectPlace(place: Place): void {
-    onSelect(place);
     onClose();
+    onSelect(place);
   }
 
   return (

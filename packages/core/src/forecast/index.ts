@@ -4,3 +4,4 @@ export * from './selectors';
 export * from './skyCondition';
 export * from './summary';
 export * from './types';
+export * from './weekDates';

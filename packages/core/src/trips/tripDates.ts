@@ -1,13 +1,14 @@
-import { FORECAST_DAY_COUNT } from '../forecast';
-import { addDays, type CalendarDate, type EpochMs, getRomeDate, getRomeHour, listDates } from '../time';
+import { listForecastDates } from '../forecast';
+import { addDays, type CalendarDate, type EpochMs, getRomeDate, getRomeHour } from '../time';
 
 /** From this hour, a two-hour drive leaves too little of the day. */
 const LATE_DEPARTURE_HOUR = 15;
+/** From this hour, today's sunny score describes hours that are over on arrival. */
+const LAST_DEPARTURE_HOUR = 18;
 
-/** The dates that the user can choose, from today. */
+/** The dates that the user can choose. */
 export function listTripDates(now: EpochMs): CalendarDate[] {
-  const today = getRomeDate(now);
-  return listDates(today, addDays(today, FORECAST_DAY_COUNT - 1));
+  return listForecastDates(now).slice(getRomeHour(now) < LAST_DEPARTURE_HOUR ? 0 : 1);
 }
 
 /** The earliest date that the app proposes. */
