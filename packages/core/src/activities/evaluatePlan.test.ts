@@ -1,16 +1,20 @@
 import type { AlertLevel } from '../alerts';
 import type { Hour } from '../forecast';
-import { createAlert, createForecast, type ForecastOptions, getTestTime, TEST_DATE } from '../testing';
-import { addDays, getRomeClockTime, getRomeInstant, toIsoInstant } from '../time';
 import {
-  type ActivityConditions,
-  type ActivityKey,
-  evaluatePlan,
-  getPlannableRange,
-  type PlanResult,
-} from '.';
+  createAlert,
+  createForecast,
+  type ForecastOptions,
+  getTestTime,
+  HOUR_PRESETS,
+  TEST_DATE,
+} from '../testing';
+import { addDays, getRomeClockTime, getRomeInstant, toIsoInstant } from '../time';
+import type { ActivityKey } from './activities';
+import { evaluatePlan } from './evaluatePlan';
+import { getPlannableRange } from './timeWindow';
+import type { ActivityConditions, PlanResult } from './types';
 
-const RAIN = { precipProb: 80, precipMm: 2, weatherCode: 61 };
+const { rain } = HOUR_PRESETS;
 
 interface Options extends Partial<ActivityConditions> {
   overrideHour?: ForecastOptions['overrideHour'];
@@ -43,14 +47,14 @@ describe('verdict', () => {
     [2, 'no'],
   ])('with %i consecutive passing hours and minDryHours 5 is %s', (hourCount, expected) => {
     const result = evaluateActivity('hiking', {
-      overrideHour: ({ hourOfDay }) => (hourOfDay >= 10 && hourOfDay < 10 + hourCount ? {} : RAIN),
+      overrideHour: ({ hourOfDay }) => (hourOfDay >= 10 && hourOfDay < 10 + hourCount ? {} : rain),
     });
     expect(result.bestDay.verdict).toBe(expected);
   });
 
   it('does not add up separate runs', () => {
     const result = evaluateActivity('laundry', {
-      overrideHour: ({ hourOfDay }) => (hourOfDay % 3 ? {} : RAIN),
+      overrideHour: ({ hourOfDay }) => (hourOfDay % 3 ? {} : rain),
     });
     expect(result.bestDay).toMatchObject({ verdict: 'no', bestHours: null });
   });
@@ -103,7 +107,7 @@ describe('reason', () => {
 
   it('is the rule that fails most hours', () => {
     const result = evaluateActivity('cycling', {
-      overrideHour: ({ hourOfDay }) => (hourOfDay < 11 ? RAIN : { windKmh: 40 }),
+      overrideHour: ({ hourOfDay }) => (hourOfDay < 11 ? rain : { windKmh: 40 }),
     });
     expect(result.reason).toBe('wind');
   });
@@ -111,7 +115,7 @@ describe('reason', () => {
   it('is past when too few hours remain, whatever the weather was', () => {
     const result = evaluateActivity('laundry', {
       now: getTestTime('18:10'),
-      overrideHour: ({ hourOfDay }) => (hourOfDay < 12 ? RAIN : {}),
+      overrideHour: ({ hourOfDay }) => (hourOfDay < 12 ? rain : {}),
     });
     expect(result).toMatchObject({ bestDay: { verdict: 'no' }, reason: 'past' });
   });
@@ -151,7 +155,7 @@ describe('days', () => {
   it('prefers a dry day to an earlier one that just fits before the rain', () => {
     const result = evaluateActivity('laundry', {
       dayCount: 2,
-      overrideHour: ({ dayIndex, hourOfDay }) => (dayIndex === 0 && hourOfDay >= 14 ? RAIN : {}),
+      overrideHour: ({ dayIndex, hourOfDay }) => (dayIndex === 0 && hourOfDay >= 14 ? rain : {}),
     });
     expect(result.days[0]?.verdict).toBe('good');
     expect(result.bestDay.date).toBe(addDays(TEST_DATE, 1));
@@ -160,13 +164,13 @@ describe('days', () => {
   it('names the next day that works after a no', () => {
     const result = evaluateActivity('picnic', {
       dayCount: 2,
-      overrideHour: ({ dayIndex }) => (dayIndex < 3 ? RAIN : {}),
+      overrideHour: ({ dayIndex }) => (dayIndex < 3 ? rain : {}),
     });
     expect(result.nextDate).toBe(addDays(TEST_DATE, 3));
   });
 
   it('names no next day in a wet week', () => {
-    expect(evaluateActivity('picnic', { overrideHour: () => RAIN }).nextDate).toBeNull();
+    expect(evaluateActivity('picnic', { overrideHour: () => rain }).nextDate).toBeNull();
   });
 });
 

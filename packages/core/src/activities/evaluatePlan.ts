@@ -1,10 +1,7 @@
 import { findMaxBy } from '../collections';
-import { findHourRuns } from '../forecast';
 import { type CalendarDate, listDates } from '../time';
 import { ACTIVITIES, type ActivityKey } from './activities';
-import { findBestHours } from './bestHours';
-import { scoreHour } from './scoreHour';
-import { getWindowHours } from './timeWindow';
+import { evaluateDay } from './evaluateDay';
 import {
   type ActivityConditions,
   type ActivityDay,
@@ -17,30 +14,6 @@ import {
 
 const VERDICT_RANKS: Record<ActivityVerdict, number> = { no: 0, fair: 1, good: 2 };
 const MARGIN_HOUR_COUNT = 2;
-
-function getVerdict(passingHourCount: number, minDryHours: number): ActivityVerdict {
-  if (passingHourCount >= minDryHours) return 'good';
-  return passingHourCount >= Math.ceil(minDryHours / 2) ? 'fair' : 'no';
-}
-
-/** `null` when the forecast has no hour of the activity's window on `date`. */
-export function evaluateDay(
-  activityKey: ActivityKey,
-  date: CalendarDate,
-  conditions: ActivityConditions,
-): ActivityDay | null {
-  const rules = ACTIVITIES[activityKey];
-  const scoredHours = getWindowHours(rules, conditions.forecast, date).map((hour) =>
-    scoreHour(hour, rules, conditions),
-  );
-  if (scoredHours.length === 0) return null;
-
-  const passingHours = scoredHours.filter(({ failures }) => failures.length === 0).map(({ hour }) => hour);
-  const passingRuns = findHourRuns(passingHours, () => true);
-  const bestHours = findBestHours(passingRuns, rules, date) ?? null;
-  const verdict = getVerdict(bestHours?.hours.length ?? 0, rules.minDryHours);
-  return { date, verdict, bestHours: verdict === 'no' ? null : bestHours, passingRuns, scoredHours };
-}
 
 /** Whether a good day would stay good if its bad weather came somewhat earlier or later. */
 function hasMargin(activityKey: ActivityKey, { verdict, passingRuns, scoredHours }: ActivityDay): boolean {

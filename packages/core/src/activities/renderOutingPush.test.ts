@@ -1,7 +1,7 @@
 import type { Hour } from '../forecast';
 import { createForecast, createLocale, createPlace, getTestTime, TEST_DATE } from '../testing';
 import { addDays } from '../time';
-import { renderOutingPush } from '.';
+import { renderOutingPush } from './renderOutingPush';
 
 const FRIDAY_EVENING = getTestTime('18:00', 1);
 const PEAK = createPlace({ kind: 'peak', name: 'Corno Grande' });

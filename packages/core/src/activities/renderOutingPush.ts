@@ -1,10 +1,9 @@
 import type { Locale } from '../locale';
-import { getOuting, renderOutingSentence } from '../mountain';
-import type { OutingInput } from '../mountain/types';
+import { getOuting, type OutingInput, renderOutingSentence } from '../mountain';
 import type { PushText, SubscribedPlace } from '../notifications';
 import { isTown } from '../places';
-import { renderSentence, type SentenceParameters } from '../sentences';
-import { ACTIVITY_CATALOG, type ActivitySentenceKey } from './catalog';
+import { createSentenceRenderer } from '../sentences';
+import { ACTIVITY_CATALOG } from './catalog';
 import { evaluatePlan } from './evaluatePlan';
 import { renderPlanSentence } from './renderPlanSentence';
 import type { ActivityVerdict } from './types';
@@ -13,29 +12,26 @@ interface OutingPushInput extends Omit<OutingInput, 'placeId'> {
   place: Pick<SubscribedPlace, 'id' | 'kind' | 'name'>;
 }
 
-interface OutingAnswer {
+interface RenderedVerdict {
   verdict: ActivityVerdict;
   body: string;
 }
 
-function renderKey(sentenceKey: ActivitySentenceKey, parameters: SentenceParameters, locale: Locale): string {
-  return renderSentence(ACTIVITY_CATALOG, { sentenceKey, parameters, variantIndex: 0 }, locale);
-}
-
-function getDayTripAnswer(input: OutingPushInput, locale: Locale): OutingAnswer | null {
+function renderDayTripVerdict(input: OutingPushInput, locale: Locale): RenderedVerdict | null {
   const result = evaluatePlan('dayTrip', { fromDate: input.date, toDate: input.date }, input);
   if (!result) return null;
 
   const { verdict, bestHours } = result.bestDay;
+  const renderKey = createSentenceRenderer(ACTIVITY_CATALOG, locale);
   const sentences = [renderPlanSentence(result, input, locale)];
   if (verdict === 'good' && bestHours) {
-    sentences.push(renderKey('outingHours', { start: bestHours.start, end: bestHours.end }, locale));
+    sentences.push(renderKey('outingHours', { start: bestHours.start, end: bestHours.end }));
   }
-  if (verdict !== 'no' && !input.areAlertsChecked) sentences.push(renderKey('uncheckedAlerts', {}, locale));
+  if (verdict !== 'no' && !input.areAlertsChecked) sentences.push(renderKey('uncheckedAlerts'));
   return { verdict, body: sentences.join(' ') };
 }
 
-function getMountainAnswer(input: OutingPushInput, locale: Locale): OutingAnswer | null {
+function renderMountainVerdict(input: OutingPushInput, locale: Locale): RenderedVerdict | null {
   const outing = getOuting({ ...input, placeId: input.place.id });
   if (!outing || outing.verdict === 'unknown') return null;
   return { verdict: outing.verdict, body: renderOutingSentence(outing, locale) };
@@ -43,10 +39,14 @@ function getMountainAnswer(input: OutingPushInput, locale: Locale): OutingAnswer
 
 /** The verdict for `input.date`, a Saturday. `null` when the forecast supports none. */
 export function renderOutingPush(input: OutingPushInput, locale: Locale): PushText | null {
-  const answer = isTown(input.place) ? getDayTripAnswer(input, locale) : getMountainAnswer(input, locale);
-  if (!answer) return null;
+  const rendered = isTown(input.place)
+    ? renderDayTripVerdict(input, locale)
+    : renderMountainVerdict(input, locale);
+  if (!rendered) return null;
+
+  const renderKey = createSentenceRenderer(ACTIVITY_CATALOG, locale);
   return {
-    title: renderKey(`${answer.verdict}OutingTitle`, { placeName: input.place.name }, locale),
-    body: answer.body,
+    title: renderKey(`${rendered.verdict}OutingTitle`, { placeName: input.place.name }),
+    body: rendered.body,
   };
 }

@@ -7,8 +7,10 @@ import {
   getTestTime,
   TEST_DATE,
 } from '../testing';
+import { ACTIVITY_KEYS, type ActivityKey } from './activities';
 import { ACTIVITY_CATALOG } from './catalog';
-import { ACTIVITY_KEYS, type ActivityKey, evaluatePlan, renderPlanSentence } from '.';
+import { evaluatePlan } from './evaluatePlan';
+import { renderPlanSentence } from './renderPlanSentence';
 
 const MAX_SENTENCE_LENGTH = 100;
 

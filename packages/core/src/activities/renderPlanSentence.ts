@@ -1,9 +1,9 @@
 import { findDay } from '../forecast';
 import type { Locale } from '../locale';
-import { getVariantIndex, renderSentence, type SentenceParameters } from '../sentences';
+import { createSentenceRenderer, getVariantIndex } from '../sentences';
 import { addDays, getRomeDate } from '../time';
 import { ACTIVITIES } from './activities';
-import { ACTIVITY_CATALOG, type ActivitySentenceKey } from './catalog';
+import { ACTIVITY_CATALOG } from './catalog';
 import type { ActivityConditions, PlanResult } from './types';
 
 /** The grandmother's answer: encouragement for a good verdict, otherwise the reason and what to do instead. */
@@ -13,8 +13,7 @@ export function renderPlanSentence(
   locale: Locale,
 ): string {
   const variantIndex = getVariantIndex(bestDay.date, activityKey);
-  const renderKey = (sentenceKey: ActivitySentenceKey, parameters: SentenceParameters = {}): string =>
-    renderSentence(ACTIVITY_CATALOG, { sentenceKey, parameters, variantIndex }, locale);
+  const renderKey = createSentenceRenderer(ACTIVITY_CATALOG, locale, variantIndex);
 
   function renderAlternative(): string {
     if (bestDay.bestHours) return renderKey('shortWindow', { end: bestDay.bestHours.end });

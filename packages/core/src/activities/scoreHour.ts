@@ -1,8 +1,7 @@
-import { isFogHour, isGaleHour, isSnowHour, isStormHour } from '../advice/hourConditions';
 import { findSevereAlert } from '../alerts';
-import { findDay, type Hour } from '../forecast';
+import { findDay, type Hour, isFogHour, isGaleHour, isSnowHour, isStormHour } from '../forecast';
 import { hasRadarRain } from '../nowcast';
-import { SKIABLE_ABOVE_DEPTH_M } from '../snow/skiDay';
+import { SKIABLE_ABOVE_DEPTH_M } from '../snow';
 import { getRomeDate, HOUR_MS, toEpochMs } from '../time';
 import type { ActivityRules } from './activities';
 import { type ActivityConditions, type ScoredHour, WEATHER_FAILURES, type WeatherFailure } from './types';

@@ -1,7 +1,7 @@
 import type { Hour } from '../forecast';
 import { createAlert, createForecast, createPlace, getTestTime, TEST_DATE } from '../testing';
 import { addDays, getRomeInstant, listDates } from '../time';
-import { listWeekSuggestions, suggestActivity } from '.';
+import { listWeekSuggestions, suggestActivity } from './suggestActivity';
 
 const RIMINI = createPlace({ lat: 44.06, lon: 12.57, elevationM: 5 });
 const LIVIGNO = createPlace({ lat: 46.54, lon: 10.14, elevationM: 1816 });

@@ -1,12 +1,12 @@
 import { getWakingHours } from '../advice';
 import { findSevereAlert } from '../alerts';
+import { getCyclicItem } from '../collections';
 import { getUpcomingDays, getUpcomingHours, type Hour, type HourRun } from '../forecast';
-import { getCyclicItem } from '../locale';
 import { isTown, type Place } from '../places';
 import { getVariantIndex } from '../sentences';
 import { addDays, type CalendarDate, getRomeDate, getRomeInstant, HOUR_MS, toEpochMs } from '../time';
 import { ACTIVITIES, ACTIVITY_KEYS, type ActivityKey } from './activities';
-import { evaluateDay } from './evaluatePlan';
+import { evaluateDay } from './evaluateDay';
 import { CLEAR_DAY_CLOUD_LIMIT_PCT } from './scoreHour';
 import { isOuting, isSettledDay, isSuggestible, isWeekend } from './suggestionRules';
 import type { ActivityConditions } from './types';

@@ -1,6 +1,5 @@
 import { isDryHour } from '../advice';
-import { isGaleHour, isHeatHour, isStormHour } from '../advice/hourConditions';
-import type { Hour } from '../forecast';
+import { type Hour, isGaleHour, isHeatHour, isStormHour } from '../forecast';
 import type { Place } from '../places';
 import { type CalendarDate, getWeekdayIndex } from '../time';
 import type { ActivityKey } from './activities';

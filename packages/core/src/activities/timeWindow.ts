@@ -1,4 +1,4 @@
-import { getAdviceDate, WAKING_END_HOUR, WAKING_START_HOUR } from '../advice/wakingHours';
+import { getAdviceDate, WAKING_END_HOUR, WAKING_START_HOUR } from '../advice';
 import { findDay, type Forecast, FORECAST_DAY_COUNT, getHoursBetween, type Hour } from '../forecast';
 import {
   addDays,

@@ -1,8 +1,7 @@
 import fc from 'fast-check';
 import { ALERT_LEVELS, ALERT_PHENOMENA, ALERT_SOURCES } from '../alerts';
 import { DIALECT_CODES, LANGUAGES, UNIT_SYSTEMS } from '../locale';
-import { createLocale, getTestTime } from '../testing';
-import { createAdvice, HOUR_PRESETS, type HourSpan } from '../testing/adviceFactory';
+import { createAdvice, createLocale, getTestTime, HOUR_PRESETS, type HourSpan } from '../testing';
 import { getRomeClockTime, getRomeHour, toIsoInstant } from '../time';
 import { renderAdviceSentence } from './renderAdvice';
 

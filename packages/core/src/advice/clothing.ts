@@ -1,6 +1,5 @@
-import type { Hour } from '../forecast';
+import { type Hour, isWindyHour } from '../forecast';
 import { getRomeHour } from '../time';
-import { isWindyHour } from './hourConditions';
 import { EVENING_START_HOUR } from './wakingHours';
 
 export const CLOTHING_LEVELS = { hot: 1, warm: 2, mild: 3, cold: 4, freezing: 5 } as const;

@@ -1,8 +1,14 @@
 import type { Day, Forecast } from '../forecast';
-import { createForecast, createLocale, getTestTime } from '../testing';
-import { createForecastFromSpans, HOUR_PRESETS, type HourSpan } from '../testing/adviceFactory';
-import type { DaySentenceKey } from './catalogs/week';
-import italianSentences from './catalogs/week/it.json';
+import {
+  createForecast,
+  createForecastFromSpans,
+  createLocale,
+  getTestTime,
+  HOUR_PRESETS,
+  type HourSpan,
+} from '../testing';
+import type { DaySentenceKey } from './catalog/week';
+import italianSentences from './catalog/week/it.json';
 import { getDaySentences } from './daySentences';
 
 const { rain, storm, gale, heat, frost, overcast } = HOUR_PRESETS;

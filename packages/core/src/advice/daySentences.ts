@@ -5,16 +5,18 @@ import {
   getSkyCondition,
   getUpcomingDays,
   type Hour,
+  isFrostHour,
+  isGaleHour,
+  isHeatHour,
   type SkyCondition,
 } from '../forecast';
 import type { Locale } from '../locale';
 import { getVariantIndex, renderSentence } from '../sentences';
 import { type EpochMs, getRomeHour } from '../time';
-import { type DaySentenceKey, WEEK_CATALOG } from './catalogs/week';
+import { type DaySentenceKey, WEEK_CATALOG } from './catalog/week';
 import { type ClothingLevel, getClothingLevel } from './clothing';
-import { isFrostHour, isGaleHour, isHeatHour } from './hourConditions';
+import { isUmbrellaHour, UMBRELLA_MIN_PRECIP_PROB } from './rainHours';
 import { getReliability } from './reliability';
-import { isUmbrellaHour, UMBRELLA_MIN_PRECIP_PROB } from './umbrella';
 import { AFTERNOON_START_HOUR, EVENING_START_HOUR, isWakingHour } from './wakingHours';
 
 const ALL_DAY_MIN_HOUR_COUNT = 11;

@@ -3,16 +3,11 @@ import { findMaxBy } from '../collections';
 import { findHourRuns, type Hour, type HourRun } from '../forecast';
 import { hasRadarRain } from '../nowcast';
 import { HOUR_MS, toEpochMs } from '../time';
+import { isDryHour } from './rainHours';
 import type { AdviceInput } from './types';
-
-const DRY_BELOW_PRECIP_PROB = 20;
 
 export interface DryWindow extends Pick<HourRun, 'start' | 'end'> {
   isWholeDay: boolean;
-}
-
-export function isDryHour(hour: Hour): boolean {
-  return hour.precipProb < DRY_BELOW_PRECIP_PROB;
 }
 
 /** The hourly models can miss the rain that the radar shows, and know nothing of alerts. */

@@ -1,5 +1,4 @@
-import { createAlert, createForecast, getTestTime, TEST_DATE } from '../testing';
-import { createAdvice, HOUR_PRESETS } from '../testing/adviceFactory';
+import { createAdvice, createAlert, createForecast, getTestTime, HOUR_PRESETS, TEST_DATE } from '../testing';
 import { getRomeInstant, toIsoInstant } from '../time';
 import { getAdvice } from './getAdvice';
 

@@ -7,7 +7,7 @@ import { type DayPeriod, getDayPeriod } from './situations/dayPeriod';
 import { selectSituation } from './situations/selectSituation';
 import type { Situation } from './situations/types';
 import type { Advice, AdviceInput, Expression } from './types';
-import { findUmbrellaPeriod } from './umbrella';
+import { findUmbrellaPeriod } from './umbrellaPeriod';
 import { getAdviceDate, getAdviceHours } from './wakingHours';
 
 function getExpression(situation: Situation, dayPeriod: DayPeriod): Expression {

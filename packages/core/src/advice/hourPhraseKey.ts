@@ -1,10 +1,6 @@
 import { findMaxBy, findMinBy } from '../collections';
-import { getSkyCondition, type Hour, type SkyCondition } from '../forecast';
-import { getRomeHour } from '../time';
-import type { HourPhraseKey } from './catalogs/hourly';
-import { CLOTHING_LEVELS, getClothingLevel } from './clothing';
-import { isDryHour } from './dryWindow';
 import {
+  type Hour,
   isClearHour,
   isFogHour,
   isFrostHour,
@@ -15,11 +11,13 @@ import {
   isSnowHour,
   isStormHour,
   isWindyHour,
-} from './hourConditions';
-import { isUmbrellaHour } from './umbrella';
+} from '../forecast';
+import { getRomeHour } from '../time';
+import type { HourPhraseKey } from './catalog/hourly';
+import { CLOTHING_LEVELS, getClothingLevel } from './clothing';
+import { isDryHour, isWetHour } from './rainHours';
 import { isWakingHour } from './wakingHours';
 
-const PRECIPITATION_CONDITIONS: SkyCondition[] = ['drizzle', 'rain', 'heavyRain', 'snow', 'storm'];
 /** Wind, heat and frost can last for days: they are named when they start, then once per interval. */
 const REMINDER_INTERVAL_HOURS = 3;
 const SLEEP_END_HOUR = 5;
@@ -37,10 +35,6 @@ interface HourContext {
   /** Equal to `hour` at the end of the list. */
   next: Hour;
   dateHours: readonly Hour[];
-}
-
-function isWetHour(hour: Hour): boolean {
-  return PRECIPITATION_CONDITIONS.includes(getSkyCondition(hour.weatherCode)) || isUmbrellaHour(hour);
 }
 
 function getPrecipitationKey({ hour, previous, next }: HourContext): HourPhraseKey {

@@ -1,7 +1,6 @@
 import { getUpcomingHours } from '../forecast';
-import { createLocale, getTestTime } from '../testing';
-import { createForecastFromSpans, HOUR_PRESETS, type HourSpan } from '../testing/adviceFactory';
-import italianPhrases from './catalogs/hourly/it.json';
+import { createForecastFromSpans, createLocale, getTestTime, HOUR_PRESETS, type HourSpan } from '../testing';
+import italianPhrases from './catalog/hourly/it.json';
 import { getHourPhrases } from './hourPhrases';
 
 const { rain, storm, overcast, partlyCloudy } = HOUR_PRESETS;

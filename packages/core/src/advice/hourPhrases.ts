@@ -3,7 +3,7 @@ import type { Hour } from '../forecast';
 import type { Locale } from '../locale';
 import { renderSentence } from '../sentences';
 import { getRomeDate, HOUR_MS, toEpochMs } from '../time';
-import { HOURLY_CATALOG, type HourPhraseKey } from './catalogs/hourly';
+import { HOURLY_CATALOG, type HourPhraseKey } from './catalog/hourly';
 import { getHourPhraseKey } from './hourPhraseKey';
 
 /** One phrase for each of `hours`, which must be ascending. Adjacent phrases are never equal. */

@@ -1,13 +1,13 @@
-export { type ClothingLevel, getClothingLevel } from './clothing';
+export { CLOTHING_LEVELS, type ClothingLevel, getClothingLevel } from './clothing';
 export * from './daySentences';
-export { type DryWindow, isDryHour } from './dryWindow';
+export type { DryWindow } from './dryWindow';
 export * from './getAdvice';
 export * from './hourPhrases';
+export { isDryHour, isUmbrellaHour, isWetHour } from './rainHours';
 export * from './reliability';
 export * from './renderAdvice';
 export { getPrecipitationKind, type PrecipitationKind } from './situations/imminentRain';
 export * from './types';
-export { isUmbrellaHour } from './umbrella';
 export {
   getAdviceDate,
   getWakingHours,

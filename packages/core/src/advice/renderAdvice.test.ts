@@ -1,7 +1,6 @@
 import { DIALECT_CODES } from '../locale';
-import { createLocale } from '../testing';
-import { createAdvice, HOUR_PRESETS } from '../testing/adviceFactory';
-import romaSentences from './catalogs/today/dialects/roma.json';
+import { createAdvice, createLocale, HOUR_PRESETS } from '../testing';
+import romaSentences from './catalog/today/dialects/roma.json';
 import { renderAdviceSentence, renderSampleSentence } from './renderAdvice';
 
 const GERMAN_WITH_DIALECT = createLocale({ language: 'de', dialectCode: 'roma' });

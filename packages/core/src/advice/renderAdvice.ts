@@ -2,7 +2,7 @@ import { formatAlertLevel } from '../alerts';
 import type { Locale } from '../locale';
 import { renderSentence } from '../sentences';
 import { getRomeInstant } from '../time';
-import { TODAY_CATALOG } from './catalogs/today';
+import { TODAY_CATALOG } from './catalog/today';
 import type { Advice } from './types';
 
 /** Only the time of day is rendered. */

@@ -1,9 +1,8 @@
 import { createDay, createHour, getTestTime, TEST_DATE } from '../testing';
 import { addDays } from '../time';
 import { getClothingLevel } from './clothing';
-import { isDryHour } from './dryWindow';
+import { isDryHour, isUmbrellaHour } from './rainHours';
 import { getReliability } from './reliability';
-import { isUmbrellaHour } from './umbrella';
 
 it.each([
   [40, 0.2, true],

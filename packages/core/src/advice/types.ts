@@ -3,10 +3,10 @@ import type { Forecast } from '../forecast';
 import type { RadarConditions } from '../nowcast';
 import type { Sentence } from '../sentences';
 import type { CalendarDate } from '../time';
-import type { AdviceSentenceKey } from './catalogs/today';
+import type { AdviceSentenceKey } from './catalog/today';
 import type { Clothing } from './clothing';
 import type { DryWindow } from './dryWindow';
-import type { UmbrellaPeriod } from './umbrella';
+import type { UmbrellaPeriod } from './umbrellaPeriod';
 
 export type Expression = 'happy' | 'worried' | 'asleep';
 

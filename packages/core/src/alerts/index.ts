@@ -1,6 +1,6 @@
 export * from './alertLocation';
 export * from './alertOrder';
+export * from './alertValidity';
 export * from './alertWording';
 export * from './renderAlertPush';
-export * from './severeAlerts';
 export * from './types';

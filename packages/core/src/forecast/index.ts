@@ -1,5 +1,7 @@
 export * from './cacheAge';
+export * from './hourConditions';
 export * from './hourRuns';
+export * from './hourTotal';
 export * from './selectors';
 export * from './skyCondition';
 export * from './summary';

@@ -1,5 +1,5 @@
+import { getCyclicItem } from '../collections';
 import { type CalendarDate, getWeekdayIndex } from '../time';
-import { getCyclicItem } from './cyclicItem';
 import type { Language } from './types';
 
 type NameLength = 'long' | 'short';

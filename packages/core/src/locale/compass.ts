@@ -1,7 +1,7 @@
-import { getCyclicItem } from './cyclicItem';
+import { getCyclicItem } from '../collections';
 
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
-export type CompassPoint = (typeof COMPASS_POINTS)[number];
+type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 const DEGREES_PER_POINT = 360 / COMPASS_POINTS.length;
 

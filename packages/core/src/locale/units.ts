@@ -21,10 +21,6 @@ export function convertSpeed(speedKmh: number, units: UnitSystem): number {
   return Math.round(units === 'metric' ? speedKmh : speedKmh / KM_PER_MILE);
 }
 
-export function getSpeedUnit(units: UnitSystem): string {
-  return units === 'metric' ? 'km/h' : 'mph';
-}
-
 export function formatSpeed(speedKmh: number, units: UnitSystem): string {
-  return `${convertSpeed(speedKmh, units)} ${getSpeedUnit(units)}`;
+  return `${convertSpeed(speedKmh, units)} ${units === 'metric' ? 'km/h' : 'mph'}`;
 }

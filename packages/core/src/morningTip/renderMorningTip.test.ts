@@ -5,11 +5,12 @@ import {
   findCatalogProblems,
   type ForecastOptions,
   getTestTime,
+  HOUR_PRESETS,
 } from '../testing';
 import { MORNING_TIP_CATALOG } from './catalog';
 import { renderMorningTip } from './renderMorningTip';
 
-const RAIN = { precipProb: 70, precipMm: 1, weatherCode: 61 };
+const { rain } = HOUR_PRESETS;
 
 function renderTip(overrideHour: ForecastOptions['overrideHour'], clockTime = '07:00') {
   const input = {
@@ -25,15 +26,15 @@ it('has a complete catalog', () => {
 });
 
 it('names the umbrella and the clothing in the title', () => {
-  expect(renderTip(() => ({ ...RAIN, feelsC: 8 }))?.title).toBe('Bologna oggi: ombrello, cappotto');
+  expect(renderTip(() => ({ ...rain, feelsC: 8 }))?.title).toBe('Bologna oggi: ombrello, cappotto');
 });
 
 it('says in the body when the rain starts', () => {
-  expect(renderTip(({ hourOfDay }) => (hourOfDay === 15 ? RAIN : undefined))?.body).toContain('tre');
+  expect(renderTip(({ hourOfDay }) => (hourOfDay === 15 ? rain : undefined))?.body).toContain('tre');
 });
 
 it('advises no umbrella when the only rain is tomorrow', () => {
-  expect(renderTip(({ dayIndex }) => (dayIndex === 1 ? RAIN : undefined))?.title).toContain(
+  expect(renderTip(({ dayIndex }) => (dayIndex === 1 ? rain : undefined))?.title).toContain(
     'niente ombrello',
   );
 });

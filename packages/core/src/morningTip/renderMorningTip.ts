@@ -2,8 +2,8 @@ import { type AdviceInput, getAdvice, renderAdviceSentence } from '../advice';
 import type { Locale } from '../locale';
 import type { PushText } from '../notifications';
 import type { Place } from '../places';
-import { renderSentence, type SentenceParameters } from '../sentences';
-import { MORNING_TIP_CATALOG, type MorningTipKey } from './catalog';
+import { createSentenceRenderer } from '../sentences';
+import { MORNING_TIP_CATALOG } from './catalog';
 
 interface MorningTipInput extends Pick<AdviceInput, 'forecast' | 'now' | 'alerts'> {
   place: Pick<Place, 'id' | 'name'>;
@@ -17,15 +17,12 @@ export function renderMorningTip(
   const advice = getAdvice({ placeId: place.id, forecast, now, alerts });
   if (!advice) return null;
 
-  function renderText(sentenceKey: MorningTipKey, parameters: SentenceParameters = {}): string {
-    return renderSentence(MORNING_TIP_CATALOG, { sentenceKey, parameters, variantIndex: 0 }, locale);
-  }
-
-  const garments = [renderText(`clothing${advice.clothingLevel}`)];
-  if (advice.needsWindproof) garments.push(renderText('windproof'));
+  const renderKey = createSentenceRenderer(MORNING_TIP_CATALOG, locale);
+  const garments = [renderKey(`clothing${advice.clothingLevel}`)];
+  if (advice.needsWindproof) garments.push(renderKey('windproof'));
 
   return {
-    title: renderText(advice.umbrella ? 'titleWithUmbrella' : 'titleWithoutUmbrella', {
+    title: renderKey(advice.umbrella ? 'titleWithUmbrella' : 'titleWithoutUmbrella', {
       town: place.name,
       dayOffset: advice.isForTomorrow ? 1 : 0,
       clothing: garments.join(', '),

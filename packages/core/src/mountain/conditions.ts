@@ -1,4 +1,3 @@
-import { isStormHour } from '../advice/hourConditions';
 import {
   findDay,
   findHour,
@@ -7,9 +6,10 @@ import {
   getHoursOfDate,
   getUpcomingHours,
   type Hour,
+  isGaleHour,
+  isStormHour,
 } from '../forecast';
 import { type CalendarDate, type EpochMs, floorInstant, getRomeInstant, HOUR_MS, toEpochMs } from '../time';
-import { getWindLevel } from './ridgeWind';
 import { getTrail } from './trail';
 import type { OutingConditions } from './types';
 
@@ -47,7 +47,7 @@ export function getOutingConditions(
     hours,
     isComplete: hours.length === Math.ceil((end - startHour) / HOUR_MS),
     stormOnset,
-    dangerousWindOnset: findOnset(hours, (hour) => getWindLevel(hour.gustKmh) === 'dangerous'),
+    dangerousWindOnset: findOnset(hours, isGaleHour),
     returnTime: (isStormFirst ? stormOnset : sunset) - RETURN_MARGIN_MS,
     returnReason: isStormFirst ? 'storm' : 'sunset',
     maxGustKmh: Math.max(...hours.map((hour) => hour.gustKmh)),

@@ -1,8 +1,7 @@
-import { CLOTHING_LEVELS, getClothingLevel } from '../advice/clothing';
-import { isOvercastHour } from '../advice/hourConditions';
+import { CLOTHING_LEVELS, getClothingLevel, isWetHour } from '../advice';
+import { isOvercastHour } from '../forecast';
 import { HOUR_MS, toEpochMs } from '../time';
 import type { OutingConditions } from './types';
-import { isWetHour } from './wetHours';
 
 const HEADLAMP_BELOW_DAYLIGHT_MS = 10 * HOUR_MS;
 

@@ -1,10 +1,8 @@
-import { isStormHour } from '../advice/hourConditions';
-import { findHour } from '../forecast';
+import { isWetHour } from '../advice';
+import { findHour, isGaleHour, isStormHour } from '../forecast';
 import { type EpochMs, floorInstant, HOUR_MS, toEpochMs } from '../time';
 import { RETURN_MARGIN_MS } from './conditions';
-import { getWindLevel } from './ridgeWind';
 import type { Outing } from './types';
-import { isWetHour } from './wetHours';
 
 /** `margin` follows the return time. `unavailable` is past, absent, after the margin or ruled out by the verdict. */
 export type TimelineStatus = 'suitable' | 'wet' | 'margin' | 'dangerous' | 'unavailable';
@@ -17,7 +15,7 @@ interface TimelineHour {
 function getTimelineStatus({ hours, returnTime, verdict }: Outing, time: EpochMs): TimelineStatus {
   const hour = findHour(hours, time);
   if (!hour) return 'unavailable';
-  if (isStormHour(hour) || getWindLevel(hour.gustKmh) === 'dangerous') return 'dangerous';
+  if (isStormHour(hour) || isGaleHour(hour)) return 'dangerous';
   if (isWetHour(hour)) return 'wet';
   if (verdict === 'no' || verdict === 'unknown') return 'unavailable';
   if (time + HOUR_MS <= returnTime) return 'suitable';

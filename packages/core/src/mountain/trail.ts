@@ -1,6 +1,5 @@
-import { type Day, findHour, type Hour } from '../forecast';
+import { type Day, findHour, type Hour, type HourTotal, sumHours } from '../forecast';
 import { type EpochMs, HOUR_MS } from '../time';
-import { type HourTotal, sumHours } from './hourTotal';
 
 const ICY_BELOW_MIN_C = 0;
 const ICY_LOOKBACK_MS = 48 * HOUR_MS;

@@ -2,13 +2,16 @@ import type { AlertLevel } from '../alerts';
 import {
   createAlert,
   createForecast,
+  createForecastFromSpans,
   createLocale,
+  createOuting,
   findCatalogProblems,
   getTestTime,
+  HOUR_PRESETS,
+  type HourSpan,
+  removeHour,
   TEST_DATE,
 } from '../testing';
-import { createForecastFromSpans, HOUR_PRESETS, type HourSpan } from '../testing/adviceFactory';
-import { createOuting, removeHour } from '../testing/outingFactory';
 import { addDays } from '../time';
 import { OUTING_CATALOG } from './catalog';
 import { getOuting, renderOutingSentence } from './getOuting';

@@ -1,13 +1,10 @@
-import { getReliability } from '../advice';
-import { isFogHour, isHeatHour, isSnowHour } from '../advice/hourConditions';
-import { findSevereAlert } from '../alerts';
-import { isCacheOld } from '../forecast';
+import { getReliability, isWetHour } from '../advice';
+import { findSevereAlert, isAlertValidBetween } from '../alerts';
+import { isCacheOld, isFogHour, isHeatHour, isSnowHour, isWindyHour } from '../forecast';
 import { HOUR_MS, toEpochMs } from '../time';
 import type { OutingSentenceKey } from './catalog';
-import { getWindLevel } from './ridgeWind';
 import { hasUnknownHazard } from './trail';
 import type { OutingConditions, OutingInput, OutingVerdict } from './types';
-import { isWetHour } from './wetHours';
 
 const MIN_OUTING_DURATION_MS = 2 * HOUR_MS;
 const PERSISTENT_MIN_WET_SHARE = 0.5;
@@ -32,16 +29,13 @@ function findBlockingKey(
 
 function findCautionKey(conditions: OutingConditions, { alerts }: OutingInput): OutingSentenceKey | null {
   const { day, start, hours, trail } = conditions;
-  const hasAlert = alerts.some(
-    (alert) => toEpochMs(alert.validFrom) < toEpochMs(day.sunset) && toEpochMs(alert.validTo) > start,
-  );
   if (conditions.stormOnset !== null) return 'storm';
-  if (hasAlert) return 'yellowAlert';
+  if (alerts.some((alert) => isAlertValidBetween(alert, start, toEpochMs(day.sunset)))) return 'yellowAlert';
   if (hours.some(isSnowHour)) return 'snow';
   if (hours.some(isWetHour)) return 'rain';
   if (trail.hazards.icy) return 'icyTrail';
   if (trail.hazards.snowy) return 'snowyTrail';
-  if (getWindLevel(conditions.maxGustKmh) === 'strong') return 'strongWind';
+  if (hours.some(isWindyHour)) return 'strongWind';
   if (hours.some(isFogHour)) return 'fog';
   if (conditions.minFeelsC <= SEVERE_COLD_MAX_FEELS_C) return 'severeCold';
   return hours.some(isHeatHour) ? 'heat' : null;

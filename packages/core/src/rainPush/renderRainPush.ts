@@ -3,7 +3,7 @@ import type { SummaryHour } from '../forecast';
 import type { Locale } from '../locale';
 import type { PushText, SubscribedPlace } from '../notifications';
 import type { ImminentRain, Nowcast } from '../nowcast';
-import { getVariantIndex, renderSentence } from '../sentences';
+import { createSentenceRenderer, getVariantIndex } from '../sentences';
 import { type EpochMs, getRomeDate } from '../time';
 import { RAIN_PUSH_CATALOG, type RainPushSentenceKey } from './catalog';
 
@@ -40,13 +40,12 @@ export function renderRainPush(
 ): PushText {
   const parameters = { placeName: place.name, minuteCount: rain.minutesUntilStart };
   const variantIndex = getVariantIndex(getRomeDate(now), place.id);
-  const renderKey = (sentenceKey: RainPushSentenceKey): string =>
-    renderSentence(RAIN_PUSH_CATALOG, { sentenceKey, parameters, variantIndex }, locale);
+  const renderKey = createSentenceRenderer(RAIN_PUSH_CATALOG, locale, variantIndex);
 
   const kind = getPrecipitationKind(rain, startHour);
   const hasMinuteCount = source === 'radar' && rain.minutesUntilStart >= TITLE_MIN_MINUTES;
   return {
-    title: renderKey(hasMinuteCount ? `${kind}TimedTitle` : `${kind}Title`),
+    title: renderKey(hasMinuteCount ? `${kind}TimedTitle` : `${kind}Title`, parameters),
     body: `${renderKey(getAdviceKey(kind, rain))} ${renderKey(getDurationKey(rain))}`,
   };
 }

@@ -1,6 +1,5 @@
 import {
   convertTemperatureDifference,
-  formatDecimal,
   formatSpeed,
   formatTemperature,
   getWeekdayName,
@@ -8,7 +7,7 @@ import {
   type UnitSystem,
 } from '../locale';
 import { getRomeClockTime } from '../time';
-import { DEGREE_NOUN, MINUTE_NOUN, spellCount, spellNumber } from './numberWords';
+import { DEGREE_NOUN, MINUTE_NOUN, spellCount } from './numberWords';
 import { formatSpokenTime, type TimePreposition } from './spokenTime';
 import { formatTownPhrase } from './townPhrase';
 import type { ParameterValue } from './types';
@@ -49,8 +48,6 @@ export const FORMATTERS: Record<string, Formatter> = {
   clock: (instant) => getRomeClockTime(instant),
   weekday: (date, language) => getWeekdayName(String(date), language, 'long'),
   day: (dayOffset, language) => (dayOffset === 0 ? TODAY : TOMORROW)[language],
-  number: (value, language) => spellNumber(Math.round(Number(value)), language),
-  decimal: (value, language) => formatDecimal(Number(value), language, 1),
   minutes: (count, language) => spellCount(Math.round(Number(count)), MINUTE_NOUN, language),
   temperature: (tempC, _language, units) => formatTemperature(Number(tempC), units),
   degrees: (differenceC, language, units) =>

@@ -1,6 +1,7 @@
-import { capitalize, getCyclicItem, type Language, type Locale } from '../locale';
+import { getCyclicItem } from '../collections';
+import { capitalize, type Language, type Locale } from '../locale';
 import { DEFAULT_FORMAT, FORMATTERS, PLACEHOLDER_PATTERN } from './placeholders';
-import type { Sentence, SentenceCatalog } from './types';
+import type { Sentence, SentenceCatalog, SentenceParameters } from './types';
 
 /** The language in which the placeholders of dialect text are formatted. */
 const DIALECT_LANGUAGE: Language = 'it';
@@ -30,4 +31,14 @@ export function renderSentence<Key extends string>(
       return SENTENCE_START_PATTERN.test(template.slice(0, offset)) ? capitalize(text) : text;
     },
   );
+}
+
+/** For a text that joins several sentences of one catalog. */
+export function createSentenceRenderer<Key extends string>(
+  catalog: SentenceCatalog<Key>,
+  locale: Locale,
+  variantIndex = 0,
+): (sentenceKey: Key, parameters?: SentenceParameters) => string {
+  return (sentenceKey, parameters = {}) =>
+    renderSentence(catalog, { sentenceKey, parameters, variantIndex }, locale);
 }

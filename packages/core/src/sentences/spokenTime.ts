@@ -8,8 +8,8 @@ interface TimeGrammar {
   prepositions: Record<TimePreposition, string>;
   /** By hour of the day: the hours whose name is not derived from a number word. */
   irregularHours: Record<number, string>;
-  nameHour(numberWord: string): string;
-  nameClockTime?(digits: string, hourOfDay: number): string;
+  formatHour(numberWord: string): string;
+  formatClockTime?(digits: string, hourOfDay: number): string;
   /** Suffixes for the hours that a 12-hour clock leaves ambiguous. 07:00 to 18:00 take none. */
   dayPeriods: { night: string; morning: string; evening: string; lateEvening: string };
   /** Replacements that merge a preposition with the word after it. */
@@ -20,8 +20,8 @@ const GRAMMARS: Record<Language, TimeGrammar> = {
   it: {
     prepositions: { at: 'a', from: 'da', until: 'fino a', before: 'prima di', around: 'verso' },
     irregularHours: { 0: 'mezzanotte', 1: 'l’una', 12: 'mezzogiorno', 13: 'l’una' },
-    nameHour: (numberWord) => `le ${numberWord}`,
-    nameClockTime: (digits, hourOfDay) => (hourOfDay === 1 ? `l’${digits}` : `le ${digits}`),
+    formatHour: (numberWord) => `le ${numberWord}`,
+    formatClockTime: (digits, hourOfDay) => (hourOfDay === 1 ? `l’${digits}` : `le ${digits}`),
     dayPeriods: { night: 'di notte', morning: 'di mattina', evening: 'di sera', lateEvening: 'di sera' },
     contractions: [
       [/a l/, 'all'],
@@ -31,7 +31,7 @@ const GRAMMARS: Record<Language, TimeGrammar> = {
   en: {
     prepositions: { at: 'at', from: 'from', until: 'until', before: 'before', around: 'around' },
     irregularHours: { 0: 'midnight', 12: 'noon' },
-    nameHour: (numberWord) => numberWord,
+    formatHour: (numberWord) => numberWord,
     dayPeriods: {
       night: 'in the morning',
       morning: 'in the morning',
@@ -42,7 +42,7 @@ const GRAMMARS: Record<Language, TimeGrammar> = {
   de: {
     prepositions: { at: 'um', from: 'ab', until: 'bis', before: 'vor', around: 'gegen' },
     irregularHours: { 0: 'Mitternacht' },
-    nameHour: (numberWord) => numberWord,
+    formatHour: (numberWord) => numberWord,
     dayPeriods: {
       night: 'Uhr nachts',
       morning: 'Uhr früh',
@@ -54,14 +54,14 @@ const GRAMMARS: Record<Language, TimeGrammar> = {
   fr: {
     prepositions: { at: 'à', from: 'dès', until: 'jusqu’à', before: 'avant', around: 'vers' },
     irregularHours: { 0: 'minuit', 1: 'une heure', 12: 'midi', 13: 'une heure' },
-    nameHour: (numberWord) => `${numberWord} heures`,
+    formatHour: (numberWord) => `${numberWord} heures`,
     dayPeriods: { night: 'du matin', morning: 'du matin', evening: 'du soir', lateEvening: 'du soir' },
   },
   es: {
     prepositions: { at: 'a', from: 'desde', until: 'hasta', before: 'antes de', around: 'hacia' },
     irregularHours: { 0: 'medianoche', 1: 'la una', 12: 'mediodía', 13: 'la una' },
-    nameHour: (numberWord) => `las ${numberWord}`,
-    nameClockTime: (digits, hourOfDay) => (hourOfDay === 1 ? `la ${digits}` : `las ${digits}`),
+    formatHour: (numberWord) => `las ${numberWord}`,
+    formatClockTime: (digits, hourOfDay) => (hourOfDay === 1 ? `la ${digits}` : `las ${digits}`),
     dayPeriods: {
       night: 'de la madrugada',
       morning: 'de la mañana',
@@ -78,14 +78,14 @@ function getDayPeriodSuffix(hourOfDay: number, { dayPeriods }: TimeGrammar): str
   return ` ${hourOfDay >= 4 ? dayPeriods.morning : dayPeriods.night}`;
 }
 
-function nameTime(instant: Instant, language: Language): string {
+function formatTimeOfDay(instant: Instant, language: Language): string {
   const grammar = GRAMMARS[language];
   const hourOfDay = getRomeHour(instant);
   const digits = getRomeClockTime(instant).replace(/^0/, '');
-  if (!digits.endsWith(':00')) return grammar.nameClockTime?.(digits, hourOfDay) ?? digits;
+  if (!digits.endsWith(':00')) return grammar.formatClockTime?.(digits, hourOfDay) ?? digits;
 
   const hourName =
-    grammar.irregularHours[hourOfDay] ?? grammar.nameHour(spellNumber(hourOfDay % 12 || 12, language));
+    grammar.irregularHours[hourOfDay] ?? grammar.formatHour(spellNumber(hourOfDay % 12 || 12, language));
   return hourName + getDayPeriodSuffix(hourOfDay, grammar);
 }
 
@@ -94,6 +94,6 @@ export function formatSpokenTime(instant: Instant, preposition: TimePreposition,
   const { prepositions, contractions = [] } = GRAMMARS[language];
   return contractions.reduce(
     (phrase, [pattern, replacement]) => phrase.replace(pattern, replacement),
-    `${prepositions[preposition]} ${nameTime(instant, language)}`,
+    `${prepositions[preposition]} ${formatTimeOfDay(instant, language)}`,
   );
 }

@@ -1,8 +1,7 @@
-import type { Forecast } from '../forecast';
+import { type Forecast, type HourTotal, sumHours } from '../forecast';
 import type { Locale } from '../locale';
-import { type HourTotal, sumHours } from '../mountain/hourTotal';
 import type { PushText, SubscribedPlace } from '../notifications';
-import { getVariantIndex, renderSentence } from '../sentences';
+import { createSentenceRenderer, getVariantIndex } from '../sentences';
 import {
   type CalendarDate,
   type ClockTime,
@@ -37,12 +36,9 @@ export function renderFreshSnowPush(
   const { amount } = getFreshSnow(forecast, getRomeInstant(date, FRESH_SNOW_PUSH_TIME));
   if (amount < PUSH_MIN_SNOWFALL_CM) return null;
 
-  const sentence = {
-    parameters: { placeName: place.name, snowfallCm: Math.round(amount) },
-    variantIndex: getVariantIndex(date, place.id),
-  };
+  const renderKey = createSentenceRenderer(SNOW_CATALOG, locale, getVariantIndex(date, place.id));
   return {
-    title: renderSentence(SNOW_CATALOG, { ...sentence, sentenceKey: 'pushTitle' }, locale),
-    body: renderSentence(SNOW_CATALOG, { ...sentence, sentenceKey: 'pushBody' }, locale),
+    title: renderKey('pushTitle', { placeName: place.name, snowfallCm: Math.round(amount) }),
+    body: renderKey('pushBody'),
   };
 }

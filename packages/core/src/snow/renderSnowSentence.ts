@@ -1,7 +1,7 @@
 import type { Locale } from '../locale';
-import { renderSentence, type SentenceParameters } from '../sentences';
+import { createSentenceRenderer } from '../sentences';
 import { type EpochMs, getRomeDate } from '../time';
-import { SNOW_CATALOG, type SnowSentenceKey } from './catalog';
+import { SNOW_CATALOG } from './catalog';
 import { findBestSkiDay, getSkiDayQuality } from './skiDay';
 import { NO_SKI_REASONS, type SnowReport } from './snowReport';
 
@@ -11,8 +11,7 @@ export function renderSnowSentence(
   now: EpochMs,
   locale: Locale,
 ): string {
-  const renderKey = (sentenceKey: SnowSentenceKey, parameters: SentenceParameters = {}): string =>
-    renderSentence(SNOW_CATALOG, { sentenceKey, parameters, variantIndex: 0 }, locale);
+  const renderKey = createSentenceRenderer(SNOW_CATALOG, locale);
 
   const bestDay = findBestSkiDay(reports.flatMap((report) => report?.bestDay ?? []));
   if (!bestDay) {

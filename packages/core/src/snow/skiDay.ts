@@ -1,9 +1,7 @@
 import { type AlertPeriod, findSevereAlert } from '../alerts';
 import { findMinBy, groupBy, sumBy } from '../collections';
-import { type Day, type Forecast, getUpcomingDays, isCacheOld } from '../forecast';
-import { getOutingConditions } from '../mountain/conditions';
-import { sumHours } from '../mountain/hourTotal';
-import type { OutingConditions } from '../mountain/types';
+import { type Day, type Forecast, getUpcomingDays, isCacheOld, sumHours } from '../forecast';
+import { getOutingConditions, type OutingConditions } from '../mountain';
 import { addDays, type EpochMs, getRomeDate, getRomeInstant, toEpochMs } from '../time';
 
 export const SKIABLE_ABOVE_DEPTH_M = 0.3;

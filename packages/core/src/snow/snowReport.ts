@@ -1,6 +1,6 @@
 import { findHour, getUpcomingHours, isCacheOld } from '../forecast';
 import { getFreshSnow } from './freshSnow';
-import { findBestSkiDay, listSkiDays, type SkiDay, type SkiDayInput, SKIABLE_ABOVE_DEPTH_M } from './skiDay';
+import { findBestSkiDay, listSkiDays, SKIABLE_ABOVE_DEPTH_M, type SkiDay, type SkiDayInput } from './skiDay';
 
 /** Among several ski areas, the first reason that one of them has describes the group. */
 export const NO_SKI_REASONS = ['oldForecast', 'noSuitableDay', 'unknownDepth', 'thinSnow', 'noSnow'] as const;

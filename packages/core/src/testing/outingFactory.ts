@@ -1,13 +1,7 @@
-import type { Forecast } from '../forecast';
-import { getOuting, type Outing } from '../mountain';
-import type { OutingInput } from '../mountain/types';
-import { type ClockTime, type EpochMs, toEpochMs } from '../time';
-import { createForecastFromSpans, type HourSpan } from './adviceFactory';
+import { getOuting, type Outing, type OutingInput } from '../mountain';
+import type { ClockTime } from '../time';
 import { getTestTime, TEST_DATE } from './forecastFactory';
-
-export function removeHour(forecast: Forecast, time: EpochMs): Forecast {
-  return { ...forecast, hours: forecast.hours.filter((hour) => toEpochMs(hour.time) !== time) };
-}
+import { createForecastFromSpans, type HourSpan } from './hourSpans';
 
 /** Sunrise is at 06:30 and sunset at 19:55. */
 export function createOuting(

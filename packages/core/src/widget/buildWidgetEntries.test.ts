@@ -1,11 +1,18 @@
 import { getAdvice, renderAdviceSentence } from '../advice';
 import { getSkyCondition } from '../forecast';
-import { createAlert, createForecast, createLocale, createPlace, getTestTime } from '../testing';
+import {
+  createAlert,
+  createForecast,
+  createLocale,
+  createPlace,
+  getTestTime,
+  HOUR_PRESETS,
+} from '../testing';
 import { getRomeInstant, HOUR_MS } from '../time';
 import { buildWidgetEntries } from './buildWidgetEntries';
 import type { WidgetInput, WidgetStrings } from './types';
 
-const RAIN = { precipProb: 80, precipMm: 2, weatherCode: 61, cloudPct: 100 };
+const { rain } = HOUR_PRESETS;
 const place = createPlace({ name: 'Bologna' });
 const locale = createLocale({ language: 'en' });
 const strings = {
@@ -29,7 +36,7 @@ function createRainForecast(rainDayIndex: number, rainHourOfDay: number, fetched
   return createForecast({
     fetchedAt,
     overrideHour: ({ dayIndex, hourOfDay }) =>
-      dayIndex === rainDayIndex && hourOfDay === rainHourOfDay ? RAIN : undefined,
+      dayIndex === rainDayIndex && hourOfDay === rainHourOfDay ? rain : undefined,
   });
 }
 

@@ -1,11 +1,11 @@
 import { getAdvice, renderAdviceSentence } from '../advice';
 import {
+  findHour,
   getSkyCondition,
   getUpcomingHours,
-  findHour,
   type Hour,
   isCacheOld,
-  type SkyCondition,
+  isPrecipitationCode,
 } from '../forecast';
 import { formatTemperature, getWeekdayName } from '../locale';
 import { type EpochMs, getRomeClockTime, getRomeDate, HOUR_MS, type IsoInstant } from '../time';
@@ -15,11 +15,10 @@ const NEXT_HOUR_COUNT = 4;
 const CLOUDY_NIGHT_MIN_CLOUD_PCT = 50;
 const CLEAR_CODE = 0;
 const PARTLY_CLOUDY_CODE = 2;
-const DRY_CONDITIONS: readonly SkyCondition[] = ['clear', 'partlyCloudy', 'overcast', 'fog'];
 
 /** A dry night always shows the moon, which only the clear and the partly cloudy icon have. */
 function getIconCode({ weatherCode, isDay, cloudPct }: Hour): number {
-  if (isDay || !DRY_CONDITIONS.includes(getSkyCondition(weatherCode))) return weatherCode;
+  if (isDay || isPrecipitationCode(weatherCode)) return weatherCode;
   return cloudPct >= CLOUDY_NIGHT_MIN_CLOUD_PCT ? PARTLY_CLOUDY_CODE : CLEAR_CODE;
 }
 

@@ -6,6 +6,6 @@ import fr from './fr.json';
 import it from './it.json';
 
 /** An activity's key holds its good verdict, and a failure reason's key its explanation. */
-export type ActivitySentenceKey = keyof typeof it;
+type ActivitySentenceKey = keyof typeof it;
 
 export const ACTIVITY_CATALOG: SentenceCatalog<ActivitySentenceKey> = { languages: { it, en, de, fr, es } };

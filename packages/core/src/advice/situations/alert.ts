@@ -1,6 +1,6 @@
 import { type AlertPeriod, type AlertPhenomenon, findSevereAlert } from '../../alerts';
 import { addDays, getRomeDate, getRomeInstant } from '../../time';
-import type { AdviceSentenceKey } from '../catalogs/today';
+import type { AdviceSentenceKey } from '../catalog/today';
 import { getAdviceDate } from '../wakingHours';
 import type { Situation, SituationContext } from './types';
 

@@ -1,5 +1,5 @@
+import { isFogHour, isFrostHour, isGaleHour, isHeatHour, isSnowHour, isStormHour } from '../../forecast';
 import { CLOTHING_LEVELS } from '../clothing';
-import { isFogHour, isFrostHour, isGaleHour, isHeatHour, isSnowHour, isStormHour } from '../hourConditions';
 import { findRunSituation } from './runSituation';
 import type { Situation, SituationContext } from './types';
 

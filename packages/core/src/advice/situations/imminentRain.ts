@@ -1,7 +1,7 @@
 import { findHour, type Hour, isPrecipitationCode, isSnowCode, isStormCode } from '../../forecast';
 import { type ImminentRain, NOWCAST_RANGE_MS } from '../../nowcast';
 import { MINUTE_MS, toEpochMs } from '../../time';
-import { findUmbrellaPeriod } from '../umbrella';
+import { findUmbrellaPeriod } from '../umbrellaPeriod';
 import { findRainSituation } from './rain';
 import type { Situation, SituationContext } from './types';
 

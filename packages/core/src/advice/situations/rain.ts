@@ -1,8 +1,7 @@
-import { findHourRuns, getHoursBetween, type HourRun } from '../../forecast';
+import { findHourRuns, getHoursBetween, type HourRun, isGaleHour, isHeavyRainHour } from '../../forecast';
 import { getRomeHour, HOUR_MS, toEpochMs } from '../../time';
-import type { AdviceSentenceKey } from '../catalogs/today';
-import { isGaleHour, isHeavyRainHour } from '../hourConditions';
-import { isRainPossible, isUmbrellaHour } from '../umbrella';
+import type { AdviceSentenceKey } from '../catalog/today';
+import { isRainPossible, isUmbrellaHour } from '../rainHours';
 import { AFTERNOON_START_HOUR, EVENING_START_HOUR } from '../wakingHours';
 import { findRunSituation } from './runSituation';
 import type { Situation, SituationContext } from './types';

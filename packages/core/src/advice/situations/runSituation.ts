@@ -1,5 +1,5 @@
 import { findHour, findHourRuns, type Hour } from '../../forecast';
-import type { AdviceSentenceKey } from '../catalogs/today';
+import type { AdviceSentenceKey } from '../catalog/today';
 import type { Situation, SituationContext } from './types';
 
 interface RunKeys {

@@ -1,15 +1,17 @@
 import type { AlertPeriod } from '../../alerts';
 import { getUpcomingHours } from '../../forecast';
 import type { ImminentRain } from '../../nowcast';
-import { createAlert, createLocale, getTestTime } from '../../testing';
 import {
   createAdvice,
+  createAlert,
   createForecastFromSpans,
+  createLocale,
+  getTestTime,
   HOUR_PRESETS,
   type HourSpan,
-} from '../../testing/adviceFactory';
+} from '../../testing';
 import { toIsoInstant } from '../../time';
-import type { AdviceSentenceKey } from '../catalogs/today';
+import type { AdviceSentenceKey } from '../catalog/today';
 import { renderAdviceSentence } from '../renderAdvice';
 
 const { rain, heavyRain, possibleRain, storm, snow, gale, wind, heat, frost, fog, overcast } = HOUR_PRESETS;

@@ -1,7 +1,6 @@
-import type { Hour } from '../../forecast';
-import type { AdviceSentenceKey } from '../catalogs/today';
+import { type Hour, isClearHour, isOvercastHour } from '../../forecast';
+import type { AdviceSentenceKey } from '../catalog/today';
 import { CLOTHING_LEVELS, type ClothingLevel } from '../clothing';
-import { isClearHour, isOvercastHour } from '../hourConditions';
 import type { Situation, SituationContext } from './types';
 
 const PREVAILING_MIN_SHARE = 0.6;

@@ -1,7 +1,7 @@
 import { findMaxBy, findMinBy, sumBy } from '../../collections';
 import { findHour } from '../../forecast';
 import { DAY_MS, toEpochMs } from '../../time';
-import type { AdviceSentenceKey } from '../catalogs/today';
+import type { AdviceSentenceKey } from '../catalog/today';
 import { CLOTHING_LEVELS, getClothingHours } from '../clothing';
 import { isMostlySunny } from './sky';
 import type { Situation, SituationContext } from './types';

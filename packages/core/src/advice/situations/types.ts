@@ -1,7 +1,7 @@
 import type { AlertPeriod } from '../../alerts';
 import type { Hour } from '../../forecast';
 import type { SentenceParameters } from '../../sentences';
-import type { AdviceSentenceKey } from '../catalogs/today';
+import type { AdviceSentenceKey } from '../catalog/today';
 import type { Clothing } from '../clothing';
 import type { AdviceInput } from '../types';
 import type { DayPeriod } from './dayPeriod';

@@ -5,6 +5,8 @@ import es from './es.json';
 import fr from './fr.json';
 import it from './it.json';
 
-export type MorningTipKey = keyof typeof it;
+type MorningTipSentenceKey = keyof typeof it;
 
-export const MORNING_TIP_CATALOG: SentenceCatalog<MorningTipKey> = { languages: { it, en, de, fr, es } };
+export const MORNING_TIP_CATALOG: SentenceCatalog<MorningTipSentenceKey> = {
+  languages: { it, en, de, fr, es },
+};

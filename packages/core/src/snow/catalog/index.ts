@@ -5,7 +5,7 @@ import es from './es.json';
 import fr from './fr.json';
 import it from './it.json';
 
-export type SnowSentenceKey = keyof typeof it;
+type SnowSentenceKey = keyof typeof it;
 
 /** `today` and `weekday` render the `dayPhrase` parameter, which must start a sentence. */
 export const SNOW_CATALOG: SentenceCatalog<SnowSentenceKey> = { languages: { it, en, de, fr, es } };

@@ -1,37 +1,12 @@
-import { createAlert, createPlace, findCatalogProblems, getTestTime } from '../testing';
+import { createAlert, findCatalogProblems, getTestTime } from '../testing';
 import { toIsoInstant } from '../time';
 import { ALERT_CATALOG } from './catalog';
-import { getAlertLocation, listUnexpiredAlerts, renderAlertPush } from './index';
+import { renderAlertPush } from './renderAlertPush';
 
 const TOMORROW = {
   validFrom: toIsoInstant(getTestTime('00:00', 1)),
   validTo: toIsoInstant(getTestTime('23:59', 1)),
 };
-
-describe('listUnexpiredAlerts', () => {
-  it('sorts by level, then by start', () => {
-    const expected = [createAlert(), createAlert(TOMORROW), createAlert({ level: 'yellow' })];
-    expect(listUnexpiredAlerts([...expected].reverse(), getTestTime('08:00'))).toEqual(expected);
-  });
-
-  it('drops an alert at validTo', () => {
-    expect(listUnexpiredAlerts([createAlert()], getTestTime('18:00'))).toEqual([]);
-  });
-});
-
-describe('getAlertLocation', () => {
-  it("rounds a device's position", () => {
-    expect(getAlertLocation(createPlace({ kind: 'current' }))).toEqual({
-      lat: 44.49,
-      lon: 11.34,
-      municipality: 'Bologna',
-    });
-  });
-
-  it('names no municipality for a mountain site', () => {
-    expect(getAlertLocation(createPlace({ kind: 'peak' }))).toEqual({ lat: 44.49, lon: 11.34 });
-  });
-});
 
 describe('renderAlertPush', () => {
   it('has a complete catalog', () => {

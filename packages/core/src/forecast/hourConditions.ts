@@ -1,7 +1,8 @@
-import { getSkyCondition, type Hour, isSnowCode, isStormCode } from '../forecast';
+import { getSkyCondition, isSnowCode, isStormCode } from './skyCondition';
+import type { Hour } from './types';
 
-const WINDPROOF_MIN_GUST_KMH = 40;
-const GALE_MIN_GUST_KMH = 60;
+export const WINDY_MIN_GUST_KMH = 40;
+export const GALE_MIN_GUST_KMH = 60;
 const HEAT_MIN_FEELS_C = 35;
 const FROST_MAX_TEMP_C = 0;
 
@@ -31,7 +32,7 @@ export function isOvercastHour(hour: Hour): boolean {
 }
 
 export function isWindyHour(hour: Hour): boolean {
-  return hour.gustKmh >= WINDPROOF_MIN_GUST_KMH;
+  return hour.gustKmh >= WINDY_MIN_GUST_KMH;
 }
 
 export function isGaleHour(hour: Hour): boolean {

@@ -12,8 +12,7 @@ import {
 import { addDays } from '../time';
 import { TRIP_CATALOG } from './catalog';
 import { getTripAdvice } from './getTripAdvice';
-import { getSearchCentre, SEARCH_RADIUS_KM } from './searchArea';
-import { getDefaultTripDate, listTripDates } from './tripDates';
+import { listTripDates } from './tripDates';
 import type { TripCandidate, TripMode } from './types';
 
 const START = createPlace();
@@ -175,16 +174,4 @@ describe('missing summaries', () => {
   it('does not report that it is grey everywhere', () => {
     expect(getAdvice([createCandidate(50, OVERCAST), unknownCandidate])).toBeNull();
   });
-});
-
-it.each([
-  ['14:59', TEST_DATE],
-  ['15:00', addDays(TEST_DATE, 1)],
-])('the default date at %s is %s', (clockTime, expectedDate) => {
-  expect(getDefaultTripDate(getTestTime(clockTime))).toBe(expectedDate);
-});
-
-it('the search area covers 120 km from the corner of the widest cell', () => {
-  const corner = { lat: 35.4001, lon: 12.6001 };
-  expect(getDistanceKm(corner, getSearchCentre(corner)) + 120).toBeLessThan(SEARCH_RADIUS_KM);
 });

@@ -1,11 +1,19 @@
 import type { Hour } from '../forecast';
-import { createAlert, createLocale, findCatalogProblems, getTestTime, TEST_DATE } from '../testing';
-import { createForecastFromSpans, type HourSpan } from '../testing/adviceFactory';
-import { removeHour } from '../testing/outingFactory';
+import {
+  createAlert,
+  createForecastFromSpans,
+  createLocale,
+  findCatalogProblems,
+  getTestTime,
+  type HourSpan,
+  removeHour,
+  TEST_DATE,
+} from '../testing';
 import { countDaysBetween, toIsoInstant } from '../time';
 import { SNOW_CATALOG } from './catalog';
+import { renderSnowSentence } from './renderSnowSentence';
 import type { SkiDayInput } from './skiDay';
-import { getSnowReport, renderFreshSnowPush, renderSnowSentence } from '.';
+import { getSnowReport } from './snowReport';
 
 const ENGLISH = createLocale({ language: 'en' });
 
@@ -132,26 +140,5 @@ describe('sentence', () => {
   it('does not deny snow while the depth of one area is unknown', () => {
     const reports = [bareReport, createReport([createWeekSpan({ snowDepthM: null })])];
     expect(renderSnowSentence(reports, getTestTime('08:00'), ENGLISH)).toContain('I don’t know');
-  });
-});
-
-describe('fresh-snow push', () => {
-  function renderPush(spans: HourSpan[]) {
-    const place = { id: 'ski-livigno', name: 'Livigno' };
-    return renderFreshSnowPush({ place, forecast: createForecastFromSpans(spans), date: TEST_DATE }, ENGLISH);
-  }
-
-  it.each([-17, 6])('reports 10 cm at hour %d', (hourIndex) => {
-    expect(renderPush([[hourIndex, hourIndex, { snowfallCm: 10 }]])?.title).toBe(
-      'Livigno: 10 cm of fresh snow',
-    );
-  });
-
-  it.each([
-    [9.9, 0],
-    [10, -18],
-    [10, 7],
-  ])('is absent for %d cm at hour %d', (snowfallCm, hourIndex) => {
-    expect(renderPush([[hourIndex, hourIndex, { snowfallCm }]])).toBeNull();
   });
 });

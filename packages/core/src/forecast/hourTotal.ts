@@ -1,6 +1,7 @@
 import { sumBy } from '../collections';
-import { getHoursBetween, type Hour } from '../forecast';
 import { type EpochMs, HOUR_MS } from '../time';
+import { getHoursBetween } from './selectors';
+import type { Hour } from './types';
 
 export interface HourTotal {
   amount: number;
