@@ -1,5 +1,5 @@
 import { findMinBy, sumBy } from '../collections';
-import { findHourRuns, type Hour, type HourRun } from '../forecast';
+import { createHourRun, type Hour, type HourRun } from '../forecast';
 import { type CalendarDate, type EpochMs, getRomeInstant, HOUR_MS, toEpochMs } from '../time';
 import type { ActivityRules } from './activities';
 
@@ -23,12 +23,6 @@ function getPenalty(hour: Hour, { minTemp, maxTemp }: ActivityRules, preferredTi
   );
 }
 
-function listSpans({ hours }: HourRun, hourCount: number): HourRun[] {
-  return hours
-    .slice(hourCount - 1)
-    .flatMap((_, index) => findHourRuns(hours.slice(index, index + hourCount), () => true));
-}
-
 /** The most pleasant consecutive hours within `passingRuns`. They number `minDryHours` or more if any run does. */
 export function findBestHours(
   passingRuns: readonly HourRun[],
@@ -38,8 +32,13 @@ export function findBestHours(
   const longestRunLength = Math.max(0, ...passingRuns.map((run) => run.hours.length));
   const hourCount = Math.min(longestRunLength, Math.max(rules.minDryHours, PREFERRED_HOUR_COUNT));
   const preferredTime = getRomeInstant(date, PREFERRED_CLOCK_TIME);
-  return findMinBy(
-    passingRuns.flatMap((run) => listSpans(run, hourCount)),
-    (span) => sumBy(span.hours, (hour) => getPenalty(hour, rules, preferredTime)),
-  );
+  const spans = passingRuns.flatMap(({ hours }) => {
+    const penalties = hours.map((hour) => getPenalty(hour, rules, preferredTime));
+    return hours.slice(hourCount - 1).map((_lastHour, index) => ({
+      hours: hours.slice(index, index + hourCount),
+      penalty: sumBy(penalties.slice(index, index + hourCount), (penalty) => penalty),
+    }));
+  });
+  const bestHours = findMinBy(spans, (span) => span.penalty)?.hours ?? [];
+  return bestHours[0] && createHourRun(bestHours[0].time, bestHours);
 }

@@ -1,6 +1,7 @@
-import { createForecast, getTestTime } from '../testing';
-import { getRomeClockTime } from '../time';
-import { findHour, getHoursOfDate, getUpcomingDays, getUpcomingHours } from './selectors';
+import fc from 'fast-check';
+import { createForecast, getTestTime, removeHour } from '../testing';
+import { getRomeClockTime, HOUR_MS, toEpochMs } from '../time';
+import { findHour, getHoursBetween, getHoursOfDate, getUpcomingDays, getUpcomingHours } from './selectors';
 
 describe('selectors', () => {
   const forecast = createForecast();
@@ -11,6 +12,28 @@ describe('selectors', () => {
 
   it('finds no hour past the end of the forecast', () => {
     expect(findHour(forecast.hours, getTestTime('00:00', 7))).toBeUndefined();
+  });
+
+  it('finds no hour where the forecast has a gap', () => {
+    const { hours } = removeHour(forecast, getTestTime('15:00'));
+    expect(findHour(hours, getTestTime('15:30'))).toBeUndefined();
+  });
+
+  it('selects the same hours as a linear filter, whatever the gaps and bounds', () => {
+    const boundArbitrary = fc
+      .integer({ min: -120, max: 360 })
+      .map((index) => getTestTime('00:00') + (index * HOUR_MS) / 2);
+    const property = fc.property(
+      fc.subarray(forecast.hours),
+      boundArbitrary,
+      boundArbitrary,
+      (hours, start, end) => {
+        expect(getHoursBetween(hours, start, end)).toEqual(
+          hours.filter(({ time }) => toEpochMs(time) >= start && toEpochMs(time) < end),
+        );
+      },
+    );
+    fc.assert(property, { seed: 1 });
   });
 
   it('drops the past days of a cached forecast', () => {

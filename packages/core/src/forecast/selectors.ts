@@ -10,12 +10,25 @@ import {
 } from '../time';
 import type { Day, Forecast, Hour } from './types';
 
-/** The hours that start at or after `start` and before `end`. */
+/**
+ * The index of the first hour that starts at or after `time`. The search is binary, since the rules select
+ * hours hundreds of times per render and each comparison parses a date.
+ */
+function findStartIndex(hours: readonly Pick<Hour, 'time'>[], time: EpochMs): number {
+  let low = 0;
+  let high = hours.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    const hour = hours[middle];
+    if (hour && toEpochMs(hour.time) < time) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** The hours that start at or after `start` and before `end`. `hours` must be ascending. */
 export function getHoursBetween(hours: readonly Hour[], start: EpochMs, end: EpochMs): Hour[] {
-  return hours.filter((hour) => {
-    const time = toEpochMs(hour.time);
-    return time >= start && time < end;
-  });
+  return hours.slice(findStartIndex(hours, start), findStartIndex(hours, end));
 }
 
 export function getHoursOfDate(hours: readonly Hour[], date: CalendarDate): Hour[] {
@@ -27,10 +40,11 @@ export function getUpcomingHours(hours: readonly Hour[], now: EpochMs): Hour[] {
   return getHoursBetween(hours, floorInstant(now, HOUR_MS), Infinity);
 }
 
-/** The hour that contains `time`. */
+/** The hour that contains `time`. `hours` must be ascending. */
 export function findHour<T extends Pick<Hour, 'time'>>(hours: readonly T[], time: EpochMs): T | undefined {
   const start = floorInstant(time, HOUR_MS);
-  return hours.find((hour) => toEpochMs(hour.time) === start);
+  const hour = hours[findStartIndex(hours, start)];
+  return hour && toEpochMs(hour.time) === start ? hour : undefined;
 }
 
 /** Today and all later days. A cached forecast can start before today. */

@@ -1,8 +1,8 @@
 import { type AlertPeriod, findSevereAlert } from '../alerts';
-import { findMinBy, groupBy, sumBy } from '../collections';
+import { findMinBy, sumBy } from '../collections';
 import { type Day, type Forecast, getUpcomingDays, isCacheOld, sumHours } from '../forecast';
 import { getOutingConditions, type OutingConditions } from '../mountain';
-import { addDays, type EpochMs, getRomeDate, getRomeInstant, toEpochMs } from '../time';
+import { addDays, type EpochMs, getRomeInstant, toEpochMs } from '../time';
 
 export const SKIABLE_ABOVE_DEPTH_M = 0.3;
 const FRESH_MIN_SNOWFALL_CM = 5;
@@ -43,24 +43,17 @@ function findExclusion(
 /** Each upcoming day, judged on the daylight hours that are left. */
 export function listSkiDays(input: SkiDayInput): SkiDay[] {
   const { forecast, now } = input;
-  // Snow judges every day of several ski areas in one render, so each day scans only its own hours.
-  const hoursByDate = groupBy(forecast.hours, (hour) => getRomeDate(hour.time));
 
   return getUpcomingDays(forecast, now).flatMap((day) => {
-    const conditions = getOutingConditions(
-      { ...forecast, hours: hoursByDate.get(day.date) ?? [] },
-      day.date,
-      now,
-    );
+    const conditions = getOutingConditions(forecast, day.date, now);
     if (!conditions) return [];
 
     const { hours } = conditions;
     const cloudPct = sumBy(hours, (hour) => hour.cloudPct) / hours.length;
-    const previousDate = addDays(day.date, -1);
     const previousSnowfall = sumHours(
-      hoursByDate.get(previousDate) ?? [],
+      forecast.hours,
       'snowfallCm',
-      getRomeInstant(previousDate, '00:00'),
+      getRomeInstant(addDays(day.date, -1), '00:00'),
       getRomeInstant(day.date, '00:00'),
     );
     return {
