@@ -45,6 +45,12 @@ it('gives the reason and the end of the window for a fair verdict', () => {
   );
 });
 
+it('gives the start of a fair window that follows the bad weather', () => {
+  expect(renderAnswer('laundry', ({ hourOfDay }) => ({ windKmh: hourOfDay < 16 ? 45 : 10 }))).toBe(
+    'It’s far too blowy. You could try from four until eight in the evening.',
+  );
+});
+
 it.each([
   [1, 'Wait until tomorrow'],
   [2, 'Make it Saturday'],

@@ -82,9 +82,12 @@ it('suggests only brief activities on a day with a late shower', () => {
   expect(new Set(suggestions)).toEqual(new Set(['dogWalk', 'walk', 'running']));
 });
 
-it('suggests no run on a day that turns very hot', () => {
-  expect(listSuggestions({ lateWeather: { feelsC: 35 } })).not.toContain('running');
-});
+it.each([{ feelsC: 35 }, { weatherCode: 95 }, { gustKmh: 60 }])(
+  'suggests no run on a day that ends with %j',
+  (lateWeather) => {
+    expect(listSuggestions({ lateWeather })).not.toContain('running');
+  },
+);
 
 it('suggests nothing on a day with an orange alert, even for the hours after it', () => {
   const conditions = { forecast: createForecast(), now: getTestTime('08:00'), alerts: [createAlert()] };

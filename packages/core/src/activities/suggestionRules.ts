@@ -1,5 +1,5 @@
 import { isDryHour } from '../advice';
-import { type Hour, isGaleHour, isHeatHour, isStormHour } from '../forecast';
+import { type Hour, isHazardousHour, isHeatHour } from '../forecast';
 import type { Place } from '../places';
 import { type CalendarDate, getWeekdayIndex } from '../time';
 import type { ActivityKey } from './activities';
@@ -56,7 +56,7 @@ export function isOuting(activityKey: ActivityKey): boolean {
 }
 
 export function isSettledDay(wakingHours: readonly Hour[]): boolean {
-  return wakingHours.every((hour) => isDryHour(hour) && !isStormHour(hour) && !isGaleHour(hour));
+  return wakingHours.every((hour) => isDryHour(hour) && !isHazardousHour(hour));
 }
 
 /** Looks at the whole day, so that a suggestion does not contradict the grandmother's sentence about it. */
@@ -70,6 +70,6 @@ export function isSuggestible(
   if (months && !months.includes(new Date(date).getUTCMonth() + 1)) return false;
   if (outing === 'weekend' && !isWeekend(date)) return false;
   if (!isBrief && !isSettledDay(wakingHours)) return false;
-  if (isStrenuous && wakingHours.some(isHeatHour)) return false;
+  if (isStrenuous && wakingHours.some((hour) => isHeatHour(hour) || isHazardousHour(hour))) return false;
   return fitsPlace?.(place) ?? true;
 }

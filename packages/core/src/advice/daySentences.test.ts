@@ -20,6 +20,7 @@ function getSentences(forecast: Forecast, dayIndex = 0) {
 it.each<[DaySentenceKey, HourSpan]>([
   ['storm', [15, 15, storm]],
   ['rainNight', [1, 4, rain]],
+  ['rainNight', [3, 3, storm]],
   ['rainMorning', [6, 11, rain]],
   ['rainAfternoon', [15, 18, rain]],
   ['rainEvening', [19, 23, rain]],
@@ -42,6 +43,14 @@ it.each<[DaySentenceKey, Partial<Day>]>([
 ])('selects %s at low reliability for %j', (expectedKey, overrides) => {
   const forecast = createForecast({ overrideDay: () => ({ spread: 4, ...overrides }) });
   expect(italianSentences[expectedKey]).toContain(getSentences(forecast)[0]);
+});
+
+it('promises no dry day after night rain when daytime rain is possible', () => {
+  const forecast = createForecastFromSpans([
+    [1, 4, rain],
+    [15, 15, { precipProb: 45 }],
+  ]);
+  expect(italianSentences.rainPossible).toContain(getSentences(forecast)[0]);
 });
 
 it('words consecutive days with equal weather differently', () => {

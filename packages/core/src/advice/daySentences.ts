@@ -15,9 +15,9 @@ import { getVariantIndex, renderSentence } from '../sentences';
 import { type EpochMs, getRomeHour } from '../time';
 import { type DaySentenceKey, WEEK_CATALOG } from './catalog/week';
 import { type ClothingLevel, getClothingLevel } from './clothing';
-import { isUmbrellaHour, UMBRELLA_MIN_PRECIP_PROB } from './rainHours';
+import { isRainPossible, isUmbrellaHour, isWetHour, UMBRELLA_MIN_PRECIP_PROB } from './rainHours';
 import { getReliability } from './reliability';
-import { AFTERNOON_START_HOUR, EVENING_START_HOUR, isWakingHour } from './wakingHours';
+import { AFTERNOON_START_HOUR, EVENING_START_HOUR, getWakingHours } from './wakingHours';
 
 const ALL_DAY_MIN_HOUR_COUNT = 11;
 
@@ -41,23 +41,25 @@ const SUNNY_KEYS_BY_LEVEL: Record<ClothingLevel, DaySentenceKey> = {
   5: 'sunnyCold',
 };
 
-function findRainTimingKey(dateHours: readonly Hour[]): DaySentenceKey | null {
-  const rainHoursOfDay = dateHours.filter(isUmbrellaHour).map((hour) => getRomeHour(hour.time));
+function findRainTimingKey(wakingHours: readonly Hour[]): DaySentenceKey | null {
+  const rainHoursOfDay = wakingHours.filter(isUmbrellaHour).map((hour) => getRomeHour(hour.time));
   if (rainHoursOfDay.length === 0) return null;
-
-  const wakingRainHours = rainHoursOfDay.filter(isWakingHour);
-  if (wakingRainHours.length === 0) return 'rainNight';
-  if (wakingRainHours.length >= ALL_DAY_MIN_HOUR_COUNT) return 'rainAllDay';
-  if (Math.max(...wakingRainHours) <= AFTERNOON_START_HOUR) return 'rainMorning';
-  const firstRainHour = Math.min(...wakingRainHours);
+  if (rainHoursOfDay.length >= ALL_DAY_MIN_HOUR_COUNT) return 'rainAllDay';
+  if (Math.max(...rainHoursOfDay) <= AFTERNOON_START_HOUR) return 'rainMorning';
+  const firstRainHour = Math.min(...rainHoursOfDay);
   if (firstRainHour >= EVENING_START_HOUR) return 'rainEvening';
   return firstRainHour >= AFTERNOON_START_HOUR ? 'rainAfternoon' : 'rain';
 }
 
 function getReliableDayKey(day: Day, dateHours: readonly Hour[]): DaySentenceKey {
   const condition = getSkyCondition(day.weatherCodeDom);
-  if (condition === 'storm' || condition === 'snow' || condition === 'heavyRain') return condition;
-  const rainTimingKey = findRainTimingKey(dateHours);
+  if (condition === 'snow') return condition;
+
+  const wakingHours = getWakingHours(dateHours, day.date);
+  const isDryWhileAwake = !wakingHours.some((hour) => isWetHour(hour) || isRainPossible(hour));
+  if (isDryWhileAwake && dateHours.some(isUmbrellaHour)) return 'rainNight';
+  if (condition === 'storm' || condition === 'heavyRain') return condition;
+  const rainTimingKey = findRainTimingKey(wakingHours);
   if (rainTimingKey) return rainTimingKey;
   if (condition === 'rain' || condition === 'drizzle' || day.precipProbMax >= UMBRELLA_MIN_PRECIP_PROB)
     return 'rainPossible';

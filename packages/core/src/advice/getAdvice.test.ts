@@ -40,6 +40,10 @@ describe('umbrella', () => {
     });
   });
 
+  it('stays false for a storm below the rain thresholds', () => {
+    expect(createAdvice('08:00', [[15, 15, { weatherCode: 95, precipProb: 30 }]]).umbrella).toBe(false);
+  });
+
   it('reports the first run of umbrella hours as rainPeriod', () => {
     expect(
       createAdvice('08:00', [

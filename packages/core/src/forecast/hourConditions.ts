@@ -39,6 +39,10 @@ export function isGaleHour(hour: Hour): boolean {
   return hour.gustKmh >= GALE_MIN_GUST_KMH;
 }
 
+export function isHazardousHour(hour: Hour): boolean {
+  return isStormHour(hour) || isGaleHour(hour);
+}
+
 export function isHeatHour(hour: Hour): boolean {
   return hour.feelsC >= HEAT_MIN_FEELS_C;
 }

@@ -1,5 +1,5 @@
 import { isWetHour } from '../advice';
-import { findHour, isGaleHour, isStormHour } from '../forecast';
+import { findHour, isHazardousHour } from '../forecast';
 import { type EpochMs, floorInstant, HOUR_MS, toEpochMs } from '../time';
 import { RETURN_MARGIN_MS } from './conditions';
 import type { Outing } from './types';
@@ -15,7 +15,7 @@ interface TimelineHour {
 function getTimelineStatus({ hours, returnTime, verdict }: Outing, time: EpochMs): TimelineStatus {
   const hour = findHour(hours, time);
   if (!hour) return 'unavailable';
-  if (isStormHour(hour) || isGaleHour(hour)) return 'dangerous';
+  if (isHazardousHour(hour)) return 'dangerous';
   if (isWetHour(hour)) return 'wet';
   if (verdict === 'no' || verdict === 'unknown') return 'unavailable';
   if (time + HOUR_MS <= returnTime) return 'suitable';

@@ -2,7 +2,7 @@ import { type AlertPeriod, findSevereAlert } from '../alerts';
 import { findMinBy, sumBy } from '../collections';
 import { type Day, type Forecast, getUpcomingDays, isCacheOld, sumHours } from '../forecast';
 import { getOutingConditions, type OutingConditions } from '../mountain';
-import { addDays, type EpochMs, getRomeInstant, toEpochMs } from '../time';
+import { addDays, countDaysBetween, type EpochMs, getRomeInstant, toEpochMs } from '../time';
 
 export const SKIABLE_ABOVE_DEPTH_M = 0.3;
 const FRESH_MIN_SNOWFALL_CM = 5;
@@ -71,9 +71,11 @@ function getSkiScore({ hasFreshSnow, isSunnyAndCalm }: SkiDay): number {
   return Number(hasFreshSnow) + Number(isSunnyAndCalm);
 }
 
-/** The highest score; on a tie, the least cloud, then the first of `skiDays`. */
+/** The highest score; on a tie, the least cloud, then the earliest. */
 export function findBestSkiDay(skiDays: readonly SkiDay[]): SkiDay | undefined {
-  const candidates = skiDays.filter(({ exclusion }) => exclusion === null);
+  const candidates = skiDays
+    .filter(({ exclusion }) => exclusion === null)
+    .sort((first, second) => countDaysBetween(second.day.date, first.day.date));
   const maxScore = Math.max(...candidates.map(getSkiScore));
   return findMinBy(
     candidates.filter((skiDay) => getSkiScore(skiDay) === maxScore),

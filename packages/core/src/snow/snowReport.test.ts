@@ -137,6 +137,11 @@ describe('sentence', () => {
     expect(renderSnowSentence(reports, getTestTime('08:00'), ENGLISH)).toContain(expected);
   });
 
+  it('names the earlier day when two areas tie', () => {
+    const reports = [2, 1].map((dayIndex) => createReport([createDaySpan(dayIndex, { cloudPct: 0 })]));
+    expect(renderSnowSentence(reports, getTestTime('08:00'), ENGLISH)).toContain('Friday');
+  });
+
   it('does not deny snow while the depth of one area is unknown', () => {
     const reports = [bareReport, createReport([createWeekSpan({ snowDepthM: null })])];
     expect(renderSnowSentence(reports, getTestTime('08:00'), ENGLISH)).toContain('I don’t know');

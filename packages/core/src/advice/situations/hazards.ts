@@ -1,12 +1,29 @@
-import { isFogHour, isFrostHour, isGaleHour, isHeatHour, isSnowHour, isStormHour } from '../../forecast';
+import {
+  type Hour,
+  isFogHour,
+  isFrostHour,
+  isGaleHour,
+  isHeatHour,
+  isSnowHour,
+  isStormHour,
+} from '../../forecast';
 import { CLOTHING_LEVELS } from '../clothing';
+import { isUmbrellaHour } from '../rainHours';
 import { findRunSituation } from './runSituation';
 import type { Situation, SituationContext } from './types';
+
+/** With less notice, the rain is part of the storm. */
+const RAIN_BEFORE_STORM_MIN_HOUR_COUNT = 2;
+
+function isStormAfterRain(hours: readonly Hour[]): boolean {
+  const rainIndex = hours.findIndex((hour) => isUmbrellaHour(hour) && !isSnowHour(hour));
+  return rainIndex >= 0 && hours.findIndex(isStormHour) - rainIndex >= RAIN_BEFORE_STORM_MIN_HOUR_COUNT;
+}
 
 export function findStormSituation(context: SituationContext): Situation | null {
   const situation = findRunSituation(context, isStormHour, {
     night: 'nightStorm',
-    later: 'stormLater',
+    later: isStormAfterRain(context.hours) ? 'stormAfterRain' : 'stormLater',
     ongoing: 'stormNow',
   });
   return situation && { ...situation, isWarning: true };

@@ -1,4 +1,11 @@
-import { findHourRuns, getHoursBetween, type HourRun, isGaleHour, isHeavyRainHour } from '../../forecast';
+import {
+  findHourRuns,
+  getHoursBetween,
+  type HourRun,
+  isGaleHour,
+  isHeavyRainHour,
+  isSnowHour,
+} from '../../forecast';
 import { getRomeHour, HOUR_MS, toEpochMs } from '../../time';
 import type { AdviceSentenceKey } from '../catalog/today';
 import { isRainPossible, isUmbrellaHour } from '../rainHours';
@@ -60,6 +67,7 @@ export function findPossibleRainSituation(context: SituationContext): Situation 
 }
 
 export function findRecentRainSituation({ forecast, dayPeriod, now }: SituationContext): Situation | null {
-  const hasRained = getHoursBetween(forecast.hours, now - RECENT_RAIN_MAX_AGE_MS, now).some(isUmbrellaHour);
+  const recentHours = getHoursBetween(forecast.hours, now - RECENT_RAIN_MAX_AGE_MS, now);
+  const hasRained = recentHours.some(isUmbrellaHour) && !recentHours.some(isSnowHour);
   return hasRained && dayPeriod !== 'night' ? { sentenceKey: 'dryAgain' } : null;
 }

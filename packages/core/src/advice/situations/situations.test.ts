@@ -24,6 +24,13 @@ const RAIN_IN_20_MINUTES: ImminentRain = {
 
 it.each<[AdviceSentenceKey, string, ...HourSpan[]]>([
   ['stormNow', '14:30', [14, 15, storm]],
+  ['stormAfterRain', '08:00', [14, 15, rain], [19, 19, storm]],
+  ['stormLater', '08:00', [18, 18, rain], [19, 19, storm]],
+  ['sunnyMild', '12:00', [9, 11, snow]],
+  ['sunnyWarm', '08:00', [0, 23, { feelsC: 22 }], [15, 15, { feelsC: 29.9 }]],
+  ['sunnyHot', '08:00', [0, 23, { feelsC: 22 }], [15, 15, { feelsC: 30 }]],
+  ['cooler', '12:00', [-24, -1, { tempC: 36 }], [0, 23, { tempC: 27, feelsC: 27 }]],
+  ['sunnyHot', '12:00', [-24, -1, { tempC: 36 }], [0, 23, { tempC: 31, feelsC: 33 }]],
   ['rainAfternoon', '08:00', [15, 18, rain]],
   ['rainLater', '12:00', [15, 18, rain]],
   ['rainUntil', '15:00', [15, 18, rain]],
@@ -74,7 +81,7 @@ it('ranks storm, snow, rain, wind, heat, frost, fog, the change from yesterday a
     [0, 0, {}],
   ];
   expect(spans.map((_span, index) => createAdvice('08:00', spans.slice(index)).sentenceKey)).toEqual([
-    'stormLater',
+    'stormAfterRain',
     'snowLater',
     'rainWithGale',
     'gale',
@@ -84,6 +91,18 @@ it('ranks storm, snow, rain, wind, heat, frost, fog, the change from yesterday a
     'colderSunny',
     'sunnyMild',
   ]);
+});
+
+it.each([
+  ['a storm', storm, /al riparo|al chiuso|rientra/],
+  ['rain with a gale', { ...rain, ...gale }, /impermeabile/i],
+  ['snow', snow, /scarponi/i],
+])('names the protection from %s in every variant', (_weather, preset, expected) => {
+  const advice = createAdvice('08:00', [[15, 15, preset]]);
+  const sentences = [0, 1, 2].map((variantIndex) =>
+    renderAdviceSentence({ ...advice, variantIndex }, createLocale()),
+  );
+  expect(sentences.filter((sentence) => !expected.test(sentence))).toEqual([]);
 });
 
 it('makes no comparison with yesterday when the past hours are absent', () => {

@@ -5,6 +5,7 @@ import type { Situation, SituationContext } from './types';
 
 const PREVAILING_MIN_SHARE = 0.6;
 const SKY_CHANGE_MIN_HOUR_COUNT = 3;
+const HOT_DAY_MIN_FEELS_C = 30;
 
 type KeysByLevel = Record<ClothingLevel, AdviceSentenceKey>;
 
@@ -32,6 +33,11 @@ export function isMostlySunny(hours: readonly Hour[]): boolean {
   return isPrevailingInDaylight(hours, isClearHour);
 }
 
+/** The clothing level follows the coolest hour, so it does not reveal a hot afternoon. */
+export function isHotDay(hours: readonly Hour[]): boolean {
+  return hours.some((hour) => hour.feelsC >= HOT_DAY_MIN_FEELS_C);
+}
+
 /** A single change to or from overcast that lasts until sunset. */
 function findSkyChangeSituation({ hours }: SituationContext): Situation | null {
   const daylightHours = hours.filter((hour) => hour.isDay);
@@ -53,7 +59,7 @@ function getNightSkyKey({ hours }: SituationContext): AdviceSentenceKey {
 }
 
 function getDaytimeSkyKey({ hours, clothingLevel }: SituationContext): AdviceSentenceKey {
-  if (isMostlySunny(hours)) return SUNNY_KEYS[clothingLevel];
+  if (isMostlySunny(hours)) return isHotDay(hours) ? 'sunnyHot' : SUNNY_KEYS[clothingLevel];
   const isCold = clothingLevel >= CLOTHING_LEVELS.cold;
   if (isPrevailingInDaylight(hours, isOvercastHour)) return isCold ? 'overcastCold' : 'overcast';
   return isCold ? 'partlyCloudyCold' : 'partlyCloudy';

@@ -3,7 +3,7 @@ import { findHour } from '../../forecast';
 import { DAY_MS, toEpochMs } from '../../time';
 import type { AdviceSentenceKey } from '../catalog/today';
 import { CLOTHING_LEVELS, getClothingHours } from '../clothing';
-import { isMostlySunny } from './sky';
+import { isHotDay, isMostlySunny } from './sky';
 import type { Situation, SituationContext } from './types';
 
 const NOTABLE_MIN_CHANGE_C = 4;
@@ -30,6 +30,8 @@ function getTemperatureChangeKey(
 export function findTemperatureChangeSituation(context: SituationContext): Situation | null {
   const changeC = getTemperatureChangeC(context);
   if (changeC === null || Math.abs(changeC) < NOTABLE_MIN_CHANGE_C) return null;
+  // A drop is no relief on a day that stays hot.
+  if (changeC < 0 && isHotDay(context.hours)) return null;
   return {
     sentenceKey: getTemperatureChangeKey(context, changeC),
     parameters: { changeC: Math.abs(changeC) },
