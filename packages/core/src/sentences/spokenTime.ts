@@ -10,7 +10,7 @@ interface TimeGrammar {
   irregularHours: Record<number, string>;
   formatHour(numberWord: string): string;
   formatClockTime?(digits: string, hourOfDay: number): string;
-  /** Suffixes for the hours that a 12-hour clock leaves ambiguous. 07:00 to 18:00 take none. */
+  /** Suffixes for the hours that a 12-hour clock leaves ambiguous. 08:00 to 17:00 take none. */
   dayPeriods: { night: string; morning: string; evening: string; lateEvening: string };
   /** Replacements that merge a preposition with the word after it. */
   contractions?: [RegExp, string][];
@@ -73,8 +73,8 @@ const GRAMMARS: Record<Language, TimeGrammar> = {
 
 function getDayPeriodSuffix(hourOfDay: number, { dayPeriods }: TimeGrammar): string {
   if (hourOfDay >= 21) return ` ${dayPeriods.lateEvening}`;
-  if (hourOfDay >= 19) return ` ${dayPeriods.evening}`;
-  if (hourOfDay >= 7 || hourOfDay === 0) return '';
+  if (hourOfDay >= 18) return ` ${dayPeriods.evening}`;
+  if (hourOfDay >= 8 || hourOfDay === 0) return '';
   return ` ${hourOfDay >= 4 ? dayPeriods.morning : dayPeriods.night}`;
 }
 
