@@ -28,6 +28,8 @@ it.each<[DaySentenceKey, HourSpan]>([
   ['rain', [10, 14, rain]],
   ['rainPossible', [10, 14, { precipProb: 55 }]],
   ['gale', [10, 14, gale]],
+  ['gale', [1, 4, { ...rain, ...gale }]],
+  ['gale', [10, 14, { ...gale, precipProb: 55 }]],
   ['heat', [13, 16, heat]],
   ['sunnyFrost', [0, 7, frost]],
   ['overcast', [0, 23, overcast]],

@@ -57,13 +57,13 @@ function getReliableDayKey(day: Day, dateHours: readonly Hour[]): DaySentenceKey
 
   const wakingHours = getWakingHours(dateHours, day.date);
   const isDryWhileAwake = !wakingHours.some((hour) => isWetHour(hour) || isRainPossible(hour));
-  if (isDryWhileAwake && dateHours.some(isUmbrellaHour)) return 'rainNight';
-  if (condition === 'storm' || condition === 'heavyRain') return condition;
+  if (!isDryWhileAwake && (condition === 'storm' || condition === 'heavyRain')) return condition;
   const rainTimingKey = findRainTimingKey(wakingHours);
   if (rainTimingKey) return rainTimingKey;
+  if (dateHours.some(isGaleHour)) return 'gale';
+  if (isDryWhileAwake && dateHours.some(isUmbrellaHour)) return 'rainNight';
   if (condition === 'rain' || condition === 'drizzle' || day.precipProbMax >= UMBRELLA_MIN_PRECIP_PROB)
     return 'rainPossible';
-  if (dateHours.some(isGaleHour)) return 'gale';
   if (dateHours.some(isHeatHour)) return 'heat';
   if (condition !== 'clear') return condition;
   return dateHours.some(isFrostHour) ? 'sunnyFrost' : SUNNY_KEYS_BY_LEVEL[getClothingLevel(day.maxC)];
