@@ -30,7 +30,10 @@ describe('umbrella', () => {
 
   it('is true for imminentRain on a dry forecast', () => {
     const imminentRain = { minutesUntilStart: 20, durationMinutes: null, intensity: 'light' } as const;
-    expect(createAdvice('08:00', [], { imminentRain })).toMatchObject({ umbrella: true, rainPeriod: null });
+    expect(createAdvice('08:00', [], { imminentRain })).toMatchObject({
+      umbrella: true,
+      umbrellaPeriod: null,
+    });
   });
 
   it('stays false at 35% with 8 mm, with a hedged sentence', () => {
@@ -44,12 +47,12 @@ describe('umbrella', () => {
     expect(createAdvice('08:00', [[15, 15, { weatherCode: 95, precipProb: 30 }]]).umbrella).toBe(false);
   });
 
-  it('reports the first run of umbrella hours as rainPeriod', () => {
+  it('reports the first run of umbrella hours as umbrellaPeriod', () => {
     expect(
       createAdvice('08:00', [
         [10, 11, rain],
         [15, 19, rain],
-      ]).rainPeriod,
+      ]).umbrellaPeriod,
     ).toEqual(createPeriod('10:00', '12:00'));
   });
 });

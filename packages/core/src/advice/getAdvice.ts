@@ -25,15 +25,15 @@ export function getAdvice(input: AdviceInput): Advice | null {
   const dayOffset = countDaysBetween(getRomeDate(now), date);
   const dayPeriod = getDayPeriod(forecast.hours, now);
   const clothing = getClothing(hours);
-  const rainPeriod = findUmbrellaPeriod(hours);
+  const umbrellaPeriod = findUmbrellaPeriod(hours);
   const situation = selectSituation({ ...input, ...clothing, hours, dayPeriod });
 
   return {
     placeId,
     date,
     isForTomorrow: dayOffset > 0,
-    umbrella: Boolean(rainPeriod ?? imminentRain),
-    rainPeriod,
+    umbrella: Boolean(umbrellaPeriod ?? imminentRain),
+    umbrellaPeriod,
     dryWindow: findDryWindow(getHoursOfDate(forecast.hours, date), hours, input),
     ...clothing,
     alert: situation.alert ?? null,

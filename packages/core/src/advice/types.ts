@@ -23,7 +23,7 @@ export interface Advice extends Clothing, Sentence<AdviceSentenceKey> {
   isForTomorrow: boolean;
   umbrella: boolean;
   /** `null` without umbrella hours, even when `imminentRain` sets `umbrella`. */
-  rainPeriod: UmbrellaPeriod | null;
+  umbrellaPeriod: UmbrellaPeriod | null;
   dryWindow: DryWindow | null;
   /** The orange or red alert that the sentence names. */
   alert: AlertPeriod | null;
