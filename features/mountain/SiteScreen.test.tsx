@@ -59,6 +59,11 @@ it('shows no verdict and no favourable value from an old forecast', async () => 
   expect(screen.getAllByLabelText(/^(Ridge wind|Trail|View), Unknown$/)).toHaveLength(3);
 });
 
+it('shows the snow depth beside an icy trail', async () => {
+  await renderSite({ overrideHour: () => ({ tempC: -2, precipMm: 0.1, snowDepthM: 0.4 }) });
+  expect(await screen.findByLabelText(/^Trail, Icy.*about 40\scm of snow/)).toBeVisible();
+});
+
 it('does not call the trail dry when the snow depth is unknown', async () => {
   await renderSite({ overrideHour: () => ({ snowDepthM: null }) });
   expect(await screen.findByLabelText('Trail, Unknown')).toBeVisible();

@@ -19,10 +19,10 @@ export function useTownWeather(town: Place): TownWeather {
   const now = useNow();
   const { entry, failure } = useForecast(town);
 
-  function summarizeAdvice({ rainPeriod, clothingLevel }: Advice): string {
-    if (!rainPeriod) return t(`places.summary.clothing.${clothingLevel}`);
-    if (toEpochMs(rainPeriod.start) <= now) return t('places.summary.umbrellaNow');
-    return t('places.summary.umbrellaFrom', { hour: getRomeHour(rainPeriod.start) });
+  function summarizeAdvice({ umbrellaPeriod, clothingLevel }: Advice): string {
+    if (!umbrellaPeriod) return t(`places.summary.clothing.${clothingLevel}`);
+    if (toEpochMs(umbrellaPeriod.start) <= now) return t('places.summary.umbrellaNow');
+    return t('places.summary.umbrellaFrom', { hour: getRomeHour(umbrellaPeriod.start) });
   }
 
   if (!entry) return failure ? { summary: t(`places.summary.${failure}`) } : {};

@@ -65,7 +65,7 @@ it('shows the alert that rules the plan out', async () => {
     },
   });
   expect(await screen.findByTestId('alert-banner')).toBeOnTheScreen();
-  expect(screen.getByTestId('plan-sentence')).toHaveTextContent(/^There’s an official alert/);
+  expect(screen.getByTestId('plan-sentence')).toHaveTextContent(/^There’s a serious warning/);
 });
 
 it('says when the requested days have passed', async () => {

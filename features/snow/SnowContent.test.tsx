@@ -35,6 +35,11 @@ it('lists the four nearest ski areas with their snow and best day', async () => 
   expect(screen.getAllByRole('button', { name })).toHaveLength(4);
 });
 
+it.each([/estimate of natural snow/, /^Avalanche bulletins/])('shows the notice %s', async (notice) => {
+  await renderSnow();
+  expect(await screen.findByText(notice)).toBeVisible();
+});
+
 it('recommends no day when the depth is unknown', async () => {
   await renderSnow({ 'GET /forecast': () => createWinterForecast({ snowDepthM: null }) });
   await screen.findByText(/^I don’t know how much snow/);

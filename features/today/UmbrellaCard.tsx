@@ -19,7 +19,7 @@ export function UmbrellaCard({ advice, rainOutlook }: UmbrellaCardProps): ReactN
   function getDetail(): string {
     if (imminentRain?.minutesUntilStart === 0) return t('nowcast.umbrella.now');
     if (imminentRain) return t('nowcast.umbrella.soon', { count: imminentRain.minutesUntilStart });
-    if (advice.rainPeriod) return formatHourRange(advice.rainPeriod);
+    if (advice.umbrellaPeriod) return formatHourRange(advice.umbrellaPeriod);
     return t(rainOutlook && !isForTomorrow ? 'nowcast.umbrella.notYet' : 'today.umbrella.notNeeded');
   }
 

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@copriti/core/time';
 import { expect, it } from 'vitest';
 import { BOLOGNA } from '../support/subscriptionFactory';
 import { type RatePeriod, startRainServer } from './rainServer';
@@ -18,6 +19,11 @@ it('sends one push without a minute count', async () => {
   await runJobsAt('08:40');
   await runJobsAt('08:45');
   expect(listPushes()).toMatchObject([{ title: 'Pioggia in arrivo a Bologna' }]);
+});
+
+it.each(['checkRadarRain', 'checkModelRain'])('runs %s at least every 5 minutes', async (jobName) => {
+  const { jobs } = await startRainServer([]);
+  expect(jobs.find(({ name }) => name === jobName)?.intervalMs).toBeLessThanOrEqual(5 * MINUTE_MS);
 });
 
 it('ignores the forecast where the radar is dry', async () => {
