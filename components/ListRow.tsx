@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
-import { SPACING } from '@/theme';
+import { sharedStyles } from './sharedStyles';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -26,7 +26,7 @@ export function ListRow({
   return (
     <Touchable
       aria-label={[title, subtitle, valueLabel].filter(Boolean).join(', ')}
-      style={[styles.row, { borderColor: colors.divider }]}
+      style={[sharedStyles.listRow, { borderColor: colors.divider }]}
       {...props}
     >
       {leading}
@@ -44,12 +44,5 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: 10,
-    borderBottomWidth: 1,
-  },
   texts: { flex: 1 },
 });

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
-import { type ColorName, SPACING } from '@/theme';
+import type { ColorName } from '@/theme';
 import { Icon, type IconName } from './Icon';
+import { sharedStyles } from './sharedStyles';
 import { Text } from './Text';
 
 interface NoticeProps {
@@ -15,7 +16,7 @@ interface NoticeProps {
 export function Notice({ icon, message, color = 'textSecondary' }: NoticeProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View style={[styles.notice, { backgroundColor: colors.surface }]}>
+    <View style={[sharedStyles.banner, { backgroundColor: colors.surface }]}>
       <Icon name={icon} size={18} color={color} />
       <Text variant="caption" color={color} style={styles.message}>
         {message}
@@ -25,13 +26,5 @@ export function Notice({ icon, message, color = 'textSecondary' }: NoticeProps):
 }
 
 const styles = StyleSheet.create({
-  notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-    borderRadius: 12,
-  },
   message: { flex: 1 },
 });

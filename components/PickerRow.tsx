@@ -2,10 +2,11 @@ import { Picker } from '@react-native-picker/picker';
 import { type ReactNode, useState } from 'react';
 import { Platform, type StyleProp, StyleSheet, type TextStyle, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
-import { FONT_FAMILIES, SPACING, TEXT_STYLES } from '@/theme';
+import { FONT_FAMILIES, TEXT_STYLES } from '@/theme';
 import type { Choice } from './Choices';
 import { Icon } from './Icon';
 import { LabeledValue } from './LabeledValue';
+import { sharedStyles } from './sharedStyles';
 import { Touchable } from './Touchable';
 
 interface PickerRowProps<Value> {
@@ -48,7 +49,7 @@ function NativePicker<Value>(props: PickerRowProps<Value> & { style?: StyleProp<
 function SelectedChoice<Value>(props: PickerRowProps<Value> & { isExpanded?: boolean }): ReactNode {
   const { colors } = useTheme();
   return (
-    <View aria-hidden style={[styles.row, { borderColor: colors.divider }]}>
+    <View aria-hidden style={[sharedStyles.listRow, { borderColor: colors.divider }]}>
       <LabeledValue label={props.label} value={getSelectedLabel(props)} style={styles.texts} />
       <Icon name={props.isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />
     </View>
@@ -86,13 +87,6 @@ function DialogPickerRow<Value>(props: PickerRowProps<Value>): ReactNode {
 export const PickerRow = Platform.OS === 'ios' ? WheelPickerRow : DialogPickerRow;
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: 10,
-    borderBottomWidth: 1,
-  },
   texts: { flex: 1 },
   wheelItem: { fontFamily: FONT_FAMILIES.regular, fontSize: TEXT_STYLES.title.fontSize },
   // TalkBack skips a view whose opacity is 0.

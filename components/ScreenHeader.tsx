@@ -8,6 +8,8 @@ import { Text } from './Text';
 export interface ScreenHeaderProps {
   title?: string;
   titleIcon?: IconName;
+  /** The place that the screen describes. */
+  subtitle?: string;
   leadingAction?: IconButtonProps;
   trailingAction?: IconButtonProps;
 }
@@ -15,17 +17,25 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   titleIcon,
+  subtitle,
   leadingAction,
   trailingAction,
 }: ScreenHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
       <View style={styles.action}>{leadingAction && <IconButton {...leadingAction} />}</View>
-      <View style={styles.titleRow}>
-        {titleIcon && <Icon name={titleIcon} size={18} />}
-        {title !== undefined && (
-          <Text role="heading" variant="title" align="center" numberOfLines={2} style={styles.title}>
-            {title}
+      <View style={styles.titles}>
+        <View style={styles.titleRow}>
+          {titleIcon && <Icon name={titleIcon} size={18} />}
+          {title !== undefined && (
+            <Text role="heading" variant="headerTitle" align="center" style={styles.title}>
+              {title}
+            </Text>
+          )}
+        </View>
+        {subtitle !== undefined && (
+          <Text variant="headerSubtitle" color="textSecondary" align="center">
+            {subtitle}
           </Text>
         )}
       </View>
@@ -37,12 +47,7 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: SPACING.md },
   action: { width: TOUCH_TARGET_SIZE },
-  titleRow: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.xs,
-  },
+  titles: { flex: 1, paddingVertical: SPACING.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
   title: { flexShrink: 1 },
 });

@@ -44,12 +44,14 @@ export const FONT_FAMILIES = { regular: 'PublicSans_400Regular', emphasized: 'Pu
 
 /** `maxScale` caps the system font scale, so that one word of a large style still fits a narrow screen. */
 export const TEXT_STYLES = {
-  temperature: { fontSize: 80, lineHeight: 80, maxScale: 1.1 },
+  temperature: { fontSize: 80, lineHeight: 80, maxScale: 1 },
   display: { fontSize: 40, lineHeight: 44, maxScale: 1.25 },
   headline: { fontSize: 26, lineHeight: 32, maxScale: 1.5 },
   title: { fontSize: 20, lineHeight: 26, maxScale: 1.75 },
   body: { fontSize: 16, lineHeight: 22, maxScale: 2 },
   caption: { fontSize: 13, lineHeight: 18, maxScale: 2 },
+  headerTitle: { fontSize: 20, lineHeight: 24, maxScale: 1.2 },
+  headerSubtitle: { fontSize: 13, lineHeight: 16, maxScale: 1.4 },
   tabLabel: { fontSize: 11, lineHeight: 14, maxScale: 1.2 },
 };
 

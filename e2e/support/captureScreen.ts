@@ -1,57 +1,5 @@
-import type { Language } from '@copriti/core/locale';
 import type { Page } from '@playwright/test';
-import { TEXT_STYLES } from '@/theme';
-
-const PHONE = { width: 390, height: 844 };
-const SMALL_PHONE = { width: 360, height: 640 };
-// Lists and maps lay out again over several frames after a resize.
-const LAYOUT_DELAY_MS = 400;
-
-interface Variant {
-  language: Language;
-  colorScheme: 'light' | 'dark';
-  viewport: typeof PHONE;
-  fontScale?: number;
-}
-
-const VARIANTS: Record<string, Variant> = {
-  small: { language: 'de', colorScheme: 'light', viewport: SMALL_PHONE },
-  // The app reads a new font scale when the viewport changes, so this one differs from the previous.
-  'large-text': { language: 'de', colorScheme: 'light', viewport: { width: 360, height: 844 }, fontScale: 2 },
-  dark: { language: 'it', colorScheme: 'dark', viewport: PHONE },
-  light: { language: 'it', colorScheme: 'light', viewport: PHONE },
-};
-
-/** Enlarges each text style as a phone would, up to its `maxScale`. */
-function buildFontScaleCss(fontScale: number) {
-  const rules = Object.entries(TEXT_STYLES).map(([variant, { fontSize, lineHeight, maxScale }]) => {
-    const scale = Math.min(fontScale, maxScale);
-    const selector = `[style*="PublicSans"][style*="font-size: ${fontSize}px"]${variant === 'title' ? ', input, textarea' : ''}`;
-    return `${selector} { font-size: ${fontSize * scale}px !important; line-height: ${lineHeight * scale}px !important }`;
-  });
-  return fontScale === 1 ? '' : rules.join('\n');
-}
-
-async function applyFontScale(page: Page, fontScale: number) {
-  await page.evaluate(
-    ({ scale, css }) => {
-      const styleSheet = new CSSStyleSheet();
-      styleSheet.replaceSync(css);
-      document.adoptedStyleSheets = [styleSheet];
-      globalThis.copritiDevFontScale = scale;
-    },
-    { scale: fontScale, css: buildFontScaleCss(fontScale) },
-  );
-}
-
-async function applyVariant(page: Page, { language, colorScheme, viewport, fontScale = 1 }: Variant) {
-  await applyFontScale(page, fontScale);
-  await page.setViewportSize(viewport);
-  await page.evaluate((changes) => copritiDevSettingsStore.updateSettings(changes), {
-    language,
-    theme: colorScheme,
-  });
-}
+import { applyVariant, DEFAULT_VARIANT, VARIANTS } from './variants';
 
 /**
  * Writes the current screen to `screenshots/<name>.<variant>.png` in each variant, then returns to English.
@@ -60,7 +8,6 @@ async function applyVariant(page: Page, { language, colorScheme, viewport, fontS
 export async function captureScreen(page: Page, name: string, { isScrolled = false } = {}) {
   for (const [variantName, variant] of Object.entries(VARIANTS)) {
     await applyVariant(page, variant);
-    await page.waitForTimeout(LAYOUT_DELAY_MS);
     if (isScrolled) {
       await page.evaluate(() => {
         for (const element of document.querySelectorAll('div')) {
@@ -70,5 +17,5 @@ export async function captureScreen(page: Page, name: string, { isScrolled = fal
     }
     await page.screenshot({ path: `screenshots/${name}.${variantName}.png`, animations: 'disabled' });
   }
-  await applyVariant(page, { language: 'en', colorScheme: 'light', viewport: PHONE });
+  await applyVariant(page, DEFAULT_VARIANT);
 }
