@@ -10,11 +10,10 @@ import { SPACING } from '@/theme';
 
 interface DayHeaderProps {
   date: CalendarDate;
-  placeLabel: string;
   isFirst: boolean;
 }
 
-export function DayHeader({ date, placeLabel, isFirst }: DayHeaderProps): ReactNode {
+export function DayHeader({ date, isFirst }: DayHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { language } = useSettings();
   const relativeName = [t('common.today.long'), t('common.tomorrow')][
@@ -28,9 +27,7 @@ export function DayHeader({ date, placeLabel, isFirst }: DayHeaderProps): ReactN
 
   return (
     <View style={!isFirst && styles.laterHeader}>
-      <SectionLabel
-        label={`${relativeName ? `${relativeName}, ${fullDate}` : capitalize(fullDate)} · ${placeLabel}`}
-      />
+      <SectionLabel label={relativeName ? `${relativeName}, ${fullDate}` : capitalize(fullDate)} />
     </View>
   );
 }

@@ -36,7 +36,7 @@ export function HourRow({ hour, phrase }: { hour: Hour; phrase: string }): React
   const description = (
     <View style={!isLargeText && styles.fill}>
       <Text>{phrase}</Text>
-      <View style={styles.measures}>
+      <View style={[styles.measures, { columnGap: isLargeText ? SPACING.xl : SPACING.sm }]}>
         <Text variant="caption" color={isDryHour(hour) ? 'textSecondary' : 'rain'}>
           {values.precipProb}% · {values.amount}
         </Text>
@@ -57,7 +57,7 @@ export function HourRow({ hour, phrase }: { hour: Hour; phrase: string }): React
         <Text variant="title" style={styles.time}>
           {values.time}
         </Text>
-        <WeatherIcon weatherCode={hour.weatherCode} isDay={hour.isDay} />
+        <WeatherIcon weatherCode={hour.weatherCode} isDay={hour.isDay} size={32} />
         {!isLargeText && description}
         <View style={isLargeText && styles.fill}>
           <Text variant="title" align="right">
@@ -76,7 +76,7 @@ export function HourRow({ hour, phrase }: { hour: Hour; phrase: string }): React
 const styles = StyleSheet.create({
   row: { paddingVertical: 9, borderBottomWidth: 1 },
   columns: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  time: { fontVariant: ['tabular-nums'], letterSpacing: -1 },
+  time: { fontVariant: ['tabular-nums'], letterSpacing: -1, marginRight: 2 },
   fill: { flex: 1 },
-  measures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  measures: { flexDirection: 'row', flexWrap: 'wrap' },
 });

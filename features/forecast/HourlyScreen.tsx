@@ -31,15 +31,12 @@ export function HourlyScreen({ place, date }: { place: Place; date?: CalendarDat
 
   function renderItem({ item, index }: ListRenderItemInfo<HourListItem>): ReactElement {
     if (item.type === 'hour') return <HourRow hour={item.hour} phrase={item.phrase} />;
-    if (item.type === 'dayHeader')
-      return (
-        <DayHeader date={getRomeDate(item.time)} placeLabel={getPlaceLabel(place)} isFirst={index === 0} />
-      );
+    if (item.type === 'dayHeader') return <DayHeader date={getRomeDate(item.time)} isFirst={index === 0} />;
     return <SunEventRow {...item} />;
   }
 
   return (
-    <Screen title={t('forecast.hourly.title')} hasBackButton>
+    <Screen title={t('forecast.hourly.title')} subtitle={getPlaceLabel(place)} hasBackButton>
       {forecast && items.length > 0 ? (
         <FlashList
           data={items}

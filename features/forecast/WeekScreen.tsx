@@ -9,7 +9,6 @@ import { View } from 'react-native';
 import { QueryPlaceholder } from '@/components/QueryPlaceholder';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
-import { SectionLabel } from '@/components/SectionLabel';
 import { ListSkeleton } from '@/components/Skeleton';
 import { StaleDataNotice } from '@/components/StaleDataNotice';
 import { useNow } from '@/contexts/NowContext';
@@ -30,7 +29,6 @@ function WeekList({ place, forecast }: { place: Place; forecast: Forecast }): Re
   const sentences = getDaySentences(forecast, place.id, now, useSettings());
   return (
     <View>
-      <SectionLabel label={getPlaceLabel(place)} />
       {days.map((day, index) => (
         <WeekRow
           key={day.date}
@@ -52,7 +50,7 @@ export function WeekScreen({ place }: { place: Place }): ReactNode {
   const query = useForecast(place);
   const forecast = query.entry?.data;
   return (
-    <Screen title={t('forecast.week.title')} hasBackButton>
+    <Screen title={t('forecast.week.title')} subtitle={getPlaceLabel(place)} hasBackButton>
       {forecast && getUpcomingDays(forecast, now).length > 0 ? (
         <ScrollContent isRefreshable>
           <StaleDataNotice query={query} />

@@ -24,7 +24,7 @@ describe('Hourly', () => {
 
   it('ignores a malformed date parameter', async () => {
     await renderApp({ initialUrl: `${HOURS_URL}?date=soon` });
-    expect(await screen.findByText('Today, Thursday 15 April · Bologna')).toBeOnTheScreen();
+    expect(await screen.findByText('Today, Thursday 15 April')).toBeOnTheScreen();
   });
 });
 
@@ -32,7 +32,7 @@ describe('Week', () => {
   it("opens a day's own hours", async () => {
     await renderApp({ initialUrl: WEEK_URL });
     fireEvent.press(await screen.findByRole('button', { name: /^Tuesday/ }));
-    expect(await screen.findByText('Tuesday 20 April · Bologna')).toBeOnTheScreen();
+    expect(await screen.findByText('Tuesday 20 April')).toBeOnTheScreen();
   });
 
   it('explains the reliability badge', async () => {
@@ -48,7 +48,7 @@ describe('Week', () => {
       routes: { 'GET /forecast': () => createForecast({ date: '2027-01-08' }) },
     });
     fireEvent.press(await screen.findByRole('button', { name: /^Today, clear/ }));
-    expect(await screen.findByText('Today, Saturday 9 January · Bologna')).toBeOnTheScreen();
+    expect(await screen.findByText('Today, Saturday 9 January')).toBeOnTheScreen();
   });
 
   it('drops the past day at midnight while it is open', async () => {
