@@ -1,5 +1,5 @@
 import type { Place } from '@copriti/core/places';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { IconButtonProps } from '@/components/IconButton';
@@ -22,12 +22,18 @@ export function PlacesScreen(): ReactNode {
   const [isEditing, setIsEditing] = useState(false);
   const isSearching = query.trim() !== '';
 
-  function showAddedTown(town: Place): void {
-    Keyboard.dismiss();
-    setQuery('');
-    setIsEditing(false);
-    showToast(t('places.added', { town: town.name }));
-  }
+  const addTown = useCallback(
+    (town: Place) =>
+      savePlace(town, {
+        onSuccess() {
+          Keyboard.dismiss();
+          setQuery('');
+          setIsEditing(false);
+          showToast(t('places.added', { town: town.name }));
+        },
+      }),
+    [savePlace, showToast, t],
+  );
 
   const editAction: IconButtonProps = {
     icon: isEditing ? 'check' : 'pencil-outline',
@@ -46,10 +52,7 @@ export function PlacesScreen(): ReactNode {
       </View>
       {isSearching ? (
         <ScrollContent>
-          <TownSearchResults
-            query={query}
-            onSelect={(town) => savePlace(town, { onSuccess: () => showAddedTown(town) })}
-          />
+          <TownSearchResults query={query} onSelect={addTown} />
         </ScrollContent>
       ) : (
         <SavedTownList isEditing={isEditing} />

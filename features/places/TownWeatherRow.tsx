@@ -1,20 +1,20 @@
 import type { Place } from '@copriti/core/places';
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ListRow } from '@/components/ListRow';
 import { SkeletonBlock } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { WeatherIcon } from '@/components/WeatherIcon';
-import { useFontScale, useIsLargeText } from '@/contexts/useFontScale';
+import { useTheme } from '@/contexts/ThemeContext';
+import { useIsLargeText } from '@/contexts/useFontScale';
 import { useFormatters } from '@/contexts/useFormatters';
-import { useUpdateSettings } from '@/contexts/useSettings';
-import { TOUCH_TARGET_SIZE } from '@/theme';
+import { SPACING } from '@/theme';
+import { useShowOnTodayTab } from './useShowOnTodayTab';
 import { useTownWeather } from './useTownWeather';
 import { getPlaceLabel } from './userPlaces';
 
-const TEMPERATURE_MIN_WIDTH = 48;
+const ICON_SIZE = 36;
 
 interface TownWeatherRowProps {
   town: Place;
@@ -25,12 +25,11 @@ interface TownWeatherRowProps {
 /** A town with its current weather. A tap shows it on the Today tab. */
 export function TownWeatherRow({ town, accessory, onLongPress }: TownWeatherRowProps): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
-  const updateSettings = useUpdateSettings();
+  const { colors } = useTheme();
+  const showOnTodayTab = useShowOnTodayTab(town.id);
   const { formatSky, formatTemperature } = useFormatters();
   const { hour, summary } = useTownWeather(town);
   const isLargeText = useIsLargeText();
-  const minWidth = TEMPERATURE_MIN_WIDTH * useFontScale('headline');
   const label = getPlaceLabel(town);
 
   function getAreaName(): string {
@@ -38,39 +37,46 @@ export function TownWeatherRow({ town, accessory, onLongPress }: TownWeatherRowP
     return label === town.name ? town.region : town.name;
   }
 
-  function showOnTodayTab(): void {
-    updateSettings({ selectedPlaceId: town.id });
-    router.dismissTo('/');
-  }
+  const subtitle = [getAreaName(), summary].filter(Boolean).join(' · ');
+  const weatherLabels = hour ? [formatSky(hour.weatherCode), formatTemperature(hour.tempC)] : [];
 
   return (
-    <ListRow
+    <Touchable
       testID="town-row"
-      title={label}
-      subtitle={[getAreaName(), summary].filter(Boolean).join(' · ')}
-      valueLabel={hour && `${formatSky(hour.weatherCode)}, ${formatTemperature(hour.tempC)}`}
+      aria-label={[label, subtitle, ...weatherLabels].join(', ')}
       onPress={showOnTodayTab}
       onLongPress={onLongPress}
-      trailing={
-        <>
-          <View style={[styles.weather, { flexDirection: isLargeText ? 'column' : 'row' }]}>
-            {summary === undefined && <SkeletonBlock width={80} height={32} />}
-            {hour && (
-              <>
-                <WeatherIcon weatherCode={hour.weatherCode} isDay={hour.isDay} size={40} />
-                <Text variant="headline" align="right" style={{ minWidth }}>
-                  {formatTemperature(hour.tempC)}
-                </Text>
-              </>
-            )}
-          </View>
-          {accessory}
-        </>
-      }
-    />
+      style={[styles.town, { borderColor: colors.divider }]}
+    >
+      <View style={!isLargeText && styles.row}>
+        <Text variant="title" style={!isLargeText && styles.fill}>
+          {label}
+        </Text>
+        <View style={styles.row}>
+          {summary === undefined && <SkeletonBlock width={80} height={28} />}
+          {hour && (
+            <>
+              <WeatherIcon weatherCode={hour.weatherCode} isDay={hour.isDay} size={ICON_SIZE} />
+              <Text variant="headline" align="right" style={styles.temperature}>
+                {formatTemperature(hour.tempC)}
+              </Text>
+            </>
+          )}
+          {accessory && <View style={styles.accessory}>{accessory}</View>}
+        </View>
+      </View>
+      <Text variant="caption" color="textSecondary">
+        {subtitle}
+      </Text>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  weather: { alignItems: 'center', justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE },
+  town: { paddingTop: SPACING.xs, paddingBottom: SPACING.md, borderBottomWidth: 1 },
+  fill: { flex: 1 },
+  // The minimum keeps the row's height when the weather arrives.
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minHeight: ICON_SIZE },
+  temperature: { minWidth: 46 },
+  accessory: { marginLeft: 'auto', paddingLeft: SPACING.sm },
 });

@@ -3,7 +3,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useServices } from '@/contexts/ServicesContext';
 import type { CatalogPlace } from '@/services/places/placeCatalog';
 
-const MAX_RESULT_COUNT = 20;
+const MAX_RESULT_COUNT = 12;
 
 /** `undefined` until the first results arrive; after that, the previous results stay while typing. */
 export function usePlaceSearch(query: string, kinds: readonly PlaceKind[]): CatalogPlace[] | undefined {
