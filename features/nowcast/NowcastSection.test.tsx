@@ -71,9 +71,23 @@ it('shows no chart when the two hours are dry', async () => {
   expect(screen.queryByLabelText(/^Next two hours/)).toBeNull();
 });
 
-it('hides a dry window that the radar could contradict', async () => {
+it('starts the dry window after the hours with radar rain', async () => {
   await renderRain();
-  expect(screen.queryByLabelText(/^To go out and stay dry/)).toBeNull();
+  expect(screen.getByLabelText('To go out and stay dry, 10:00 to 22:00')).toBeVisible();
+});
+
+it.each([
+  [0, 'rain'],
+  [20, 'clear'],
+])('with radar rain in %d minutes shows the current sky as %s', async (startMinute, expectedSky) => {
+  await renderRain({ startMinute });
+  expect(screen.getByLabelText(new RegExp(`^Now 15°, ${expectedSky}`))).toBeVisible();
+  expect(screen.getByLabelText(new RegExp(`^08:00, ${expectedSky}`))).toBeVisible();
+});
+
+it('does not link to the radar without radar', async () => {
+  await renderRain({ source: 'model' });
+  expect(screen.queryByRole('button', { name: /^Next two hours/ })).toBeNull();
 });
 
 it('names the forecast as the source and gives no minute count without radar', async () => {

@@ -17,10 +17,10 @@ interface NowcastSectionProps {
   outlook: RainOutlook;
   /** The forecast, which tells snow and storms from rain. */
   hours: readonly Hour[];
-  onPress?: () => void;
+  onOpenRadar: () => void;
 }
 
-function describePeriod({ outlook, hours }: NowcastSectionProps, now: EpochMs, t: TFunction): string {
+function describePeriod(outlook: RainOutlook, hours: readonly Hour[], now: EpochMs, t: TFunction): string {
   const startTime = Math.max(toEpochMs(outlook.start), now);
   const timing = startTime > now ? 'later' : 'now';
   const values = {
@@ -33,10 +33,11 @@ function describePeriod({ outlook, hours }: NowcastSectionProps, now: EpochMs, t
   return t(`nowcast.period.${timing}.withEnd`, { ...values, end: getRomeClockTime(outlook.end) });
 }
 
-export function NowcastSection({ outlook, hours, onPress }: NowcastSectionProps): ReactNode {
+export function NowcastSection({ outlook, hours, onOpenRadar }: NowcastSectionProps): ReactNode {
   const { t } = useTranslation();
+  const hasRadar = outlook.source === 'radar';
   const title = t(`nowcast.title.${outlook.source}`, { time: getRomeClockTime(outlook.observedAt) });
-  const summary = describePeriod({ outlook, hours }, useNow(), t);
+  const summary = describePeriod(outlook, hours, useNow(), t);
   const accessibilityLabel = `${title}. ${summary}, ${t(`nowcast.intensity.${outlook.intensity}`)}`;
   const content = (
     <>
@@ -44,15 +45,15 @@ export function NowcastSection({ outlook, hours, onPress }: NowcastSectionProps)
         <Text variant="caption" color="textSecondary" style={styles.title}>
           {title}
         </Text>
-        {onPress && <Icon name="chevron-right" size={20} color="textSecondary" />}
+        {hasRadar && <Icon name="chevron-right" size={20} color="textSecondary" />}
       </View>
       <Text variant="title">{summary}</Text>
       <RainChart ratesMmH={outlook.ratesMmH} />
     </>
   );
 
-  return onPress ? (
-    <Touchable aria-label={accessibilityLabel} onPress={onPress}>
+  return hasRadar ? (
+    <Touchable aria-label={accessibilityLabel} onPress={onOpenRadar}>
       {content}
     </Touchable>
   ) : (

@@ -6,6 +6,7 @@ import {
   type Nowcast,
   NOWCAST_STEP_COUNT,
   NOWCAST_STEP_MS,
+  type RadarConditions,
   type RainIntensity,
   type RainPeriod,
 } from '@copriti/core/nowcast';
@@ -36,4 +37,11 @@ export function findRainOutlook({ source, observedAt, steps }: Nowcast, now: Epo
     ratesMmH: Array.from({ length: NOWCAST_STEP_COUNT }, (_, index) => upcomingSteps[index]?.rateMmH ?? null),
     imminentRain: source === 'radar' ? findImminentRain(steps, now) : null,
   };
+}
+
+/** The part of `outlook` that the advice and activity rules take. */
+export function getRadarConditions(outlook: RainOutlook | null, now: EpochMs): RadarConditions {
+  return outlook?.source === 'radar'
+    ? { now, imminentRain: outlook.imminentRain, radarRainPeriod: outlook }
+    : { now };
 }

@@ -6,10 +6,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GrandmotherPortrait } from '@/components/GrandmotherPortrait';
 import { Text } from '@/components/Text';
 import { WeatherIcon } from '@/components/WeatherIcon';
+import { useIsLargeText } from '@/contexts/useFontScale';
 import { useFormatters } from '@/contexts/useFormatters';
 
 const MAX_PORTRAIT_HEIGHT = 124;
-const PORTRAIT_HEIGHT_PER_WINDOW_WIDTH = 0.28;
+const REGULAR_LAYOUT = { iconSize: 56, portraitHeightPerWindowWidth: 0.28 };
+/** For a temperature such as "−12°" or "104°". */
+const WIDE_TEMPERATURE_LAYOUT = { iconSize: 44, portraitHeightPerWindowWidth: 0.21 };
+const WIDE_TEMPERATURE_MIN_LENGTH = 4;
 
 interface CurrentConditionsProps {
   hour: Hour;
@@ -20,10 +24,8 @@ interface CurrentConditionsProps {
 export function CurrentConditions({ hour, day, advice }: CurrentConditionsProps): ReactNode {
   const { t } = useTranslation();
   const { formatSky, formatTemperature } = useFormatters();
-  const portraitHeight = Math.min(
-    useWindowDimensions().width * PORTRAIT_HEIGHT_PER_WINDOW_WIDTH,
-    MAX_PORTRAIT_HEIGHT,
-  );
+  const windowWidth = useWindowDimensions().width;
+  const isLargeText = useIsLargeText();
   const values = {
     temperature: formatTemperature(hour.tempC),
     sky: formatSky(hour.weatherCode),
@@ -31,24 +33,37 @@ export function CurrentConditions({ hour, day, advice }: CurrentConditionsProps)
     min: formatTemperature(day.minC),
     max: formatTemperature(day.maxC),
   };
+  const isTemperatureWide = values.temperature.length >= WIDE_TEMPERATURE_MIN_LENGTH;
+  const layout = isTemperatureWide ? WIDE_TEMPERATURE_LAYOUT : REGULAR_LAYOUT;
+  const isSummaryBelow = isTemperatureWide || isLargeText;
+  const summary = (
+    <Text color="textSecondary">
+      {t('today.current.feelsLike', values)}
+      {isLargeText ? '\n' : ' · '}
+      {`${values.min}\u00a0/\u00a0${values.max}`}
+    </Text>
+  );
 
   return (
-    <View style={styles.row}>
-      <View accessible aria-label={t('today.current.label', values)} style={styles.values}>
-        <View style={styles.temperatureRow}>
-          <Text variant="temperature" style={styles.temperature}>
-            {values.temperature}
-          </Text>
-          <WeatherIcon weatherCode={hour.weatherCode} isDay={hour.isDay} size={56} />
+    <View accessible aria-label={t('today.current.label', values)}>
+      <View style={styles.row}>
+        <View style={styles.values}>
+          <View style={styles.temperatureRow}>
+            <Text variant="temperature" style={styles.temperature}>
+              {values.temperature}
+            </Text>
+            <WeatherIcon weatherCode={hour.weatherCode} isDay={hour.isDay} size={layout.iconSize} />
+          </View>
+          {!isSummaryBelow && summary}
         </View>
-        <Text color="textSecondary">{t('today.current.summary', values)}</Text>
+        <GrandmotherPortrait
+          height={Math.min(windowWidth * layout.portraitHeightPerWindowWidth, MAX_PORTRAIT_HEIGHT)}
+          clothingLevel={advice.clothingLevel}
+          expression={advice.expression}
+          hasUmbrella={advice.umbrella}
+        />
       </View>
-      <GrandmotherPortrait
-        height={portraitHeight}
-        clothingLevel={advice.clothingLevel}
-        expression={advice.expression}
-        hasUmbrella={advice.umbrella}
-      />
+      {isSummaryBelow && summary}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { getUpcomingHours, type Hour } from '@copriti/core/forecast';
+import type { Hour } from '@copriti/core/forecast';
 import { getRomeClockTime } from '@copriti/core/time';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -8,7 +8,6 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { WeatherIcon } from '@/components/WeatherIcon';
-import { useNow } from '@/contexts/NowContext';
 import { useFormatters } from '@/contexts/useFormatters';
 import { SCREEN_PADDING, SPACING } from '@/theme';
 import { formatRainChance } from '../forecast/rainChance';
@@ -47,11 +46,11 @@ function HourColumn({ hour, isCurrent, onPress }: HourColumnProps): ReactNode {
   );
 }
 
+/** `hours` start at the current one. */
 export function HoursSection({ placeId, hours }: { placeId: string; hours: readonly Hour[] }): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const openHourly = (): void => router.push(`/place/${placeId}/hours`);
-  const visibleHours = getUpcomingHours(hours, useNow()).slice(0, VISIBLE_HOUR_COUNT);
   return (
     <View style={styles.section}>
       <SectionLabel label={t('forecast.hourly.title')} onPress={openHourly} />
@@ -61,7 +60,7 @@ export function HoursSection({ placeId, hours }: { placeId: string; hours: reado
         style={styles.strip}
         contentContainerStyle={styles.columns}
       >
-        {visibleHours.map((hour, index) => (
+        {hours.slice(0, VISIBLE_HOUR_COUNT).map((hour, index) => (
           <HourColumn key={hour.time} hour={hour} isCurrent={index === 0} onPress={openHourly} />
         ))}
       </ScrollView>

@@ -1,8 +1,5 @@
-import { getAdvice, renderAdviceSentence } from '@copriti/core/advice';
-import { findSevereAlert } from '@copriti/core/alerts';
-import { findDay, findHour } from '@copriti/core/forecast';
+import { renderAdviceSentence } from '@copriti/core/advice';
 import type { Place } from '@copriti/core/places';
-import { getRomeDate, toEpochMs } from '@copriti/core/time';
 import type { ReactNode } from 'react';
 import { QueryPlaceholder } from '@/components/QueryPlaceholder';
 import { ScrollContent } from '@/components/ScrollContent';
@@ -24,6 +21,7 @@ import { DayDetails } from './DayDetails';
 import { DryWindowSection } from './DryWindowSection';
 import { HoursSection } from './HoursSection';
 import { TodaySkeleton } from './TodaySkeleton';
+import { buildTodayWeather } from './todayWeather';
 import { WeekSection } from './WeekSection';
 
 export function TodayContent({ place }: { place: Place }): ReactNode {
@@ -35,12 +33,9 @@ export function TodayContent({ place }: { place: Place }): ReactNode {
   const rainOutlook = useRainOutlook(place);
 
   const forecast = forecastQuery.entry?.data;
-  const hour = forecast && findHour(forecast.hours, now);
-  const day = forecast && findDay(forecast, getRomeDate(now));
-  const imminentRain = rainOutlook?.imminentRain;
-  const advice = forecast && getAdvice({ placeId: place.id, forecast, now, alerts, imminentRain });
+  const today = forecast && buildTodayWeather({ placeId: place.id, forecast, alerts, now }, rainOutlook);
 
-  if (!hour || !day || !advice)
+  if (!today)
     return (
       <QueryPlaceholder
         query={forecastQuery}
@@ -49,28 +44,24 @@ export function TodayContent({ place }: { place: Place }): ReactNode {
       />
     );
 
-  // The dry window comes from hourly models, so it could include the rain that the radar shows.
-  const isDryWindowReliable = advice.isForTomorrow || rainOutlook?.source !== 'radar';
-  const { dryWindow } = advice;
-  const isDryWindowSafe =
-    !dryWindow || !findSevereAlert(alerts, toEpochMs(dryWindow.start), toEpochMs(dryWindow.end));
+  const { conditions, advice, day, currentHour, hours } = today;
   return (
     <ScrollContent isRefreshable>
       <AlertBanner place={place} />
       <StaleDataNotice query={forecastQuery} />
-      <CurrentConditions hour={hour} day={day} advice={advice} />
+      <CurrentConditions hour={currentHour} day={day} advice={advice} />
       <Text testID="advice-sentence" variant="headline">
         {renderAdviceSentence(advice, settings)}
       </Text>
       {rainOutlook && (
-        <NowcastSection outlook={rainOutlook} hours={forecast.hours} onPress={() => openRadar(place.id)} />
+        <NowcastSection outlook={rainOutlook} hours={hours} onOpenRadar={() => openRadar(place.id)} />
       )}
       <AdviceCards advice={advice} rainOutlook={rainOutlook} />
-      {isDryWindowReliable && isDryWindowSafe && <DryWindowSection advice={advice} hours={forecast.hours} />}
-      <HoursSection placeId={place.id} hours={forecast.hours} />
-      <SuggestionRow place={place} date={advice.date} conditions={{ forecast, now, alerts, imminentRain }} />
+      <DryWindowSection advice={advice} hours={hours} radar={conditions} />
+      <HoursSection placeId={place.id} hours={hours} />
+      <SuggestionRow place={place} date={advice.date} conditions={conditions} />
       <WeekSection placeId={place.id} forecast={forecast} />
-      <DayDetails hour={hour} day={day} />
+      <DayDetails hour={currentHour} day={day} />
       <ForecastFooter fetchedAt={forecast.fetchedAt} />
     </ScrollContent>
   );

@@ -25,7 +25,7 @@ export function UmbrellaCard({ advice, rainOutlook }: UmbrellaCardProps): ReactN
 
   return (
     <AdviceCard
-      icon={advice.umbrella ? 'umbrella' : 'umbrella-closed-variant'}
+      icon={advice.umbrella ? 'umbrella' : 'umbrella-outline'}
       title={t(isForTomorrow ? 'today.umbrella.tomorrowTitle' : 'today.umbrella.title')}
       answer={t(advice.umbrella ? 'common.yes' : 'common.no')}
       detail={getDetail()}
