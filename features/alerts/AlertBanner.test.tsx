@@ -38,6 +38,19 @@ it.each([
   expect(await screen.findByRole('button', { name })).toBeVisible();
 });
 
+it.each([
+  ['meteoalarm', /^Orange alert, /],
+  ['dpc', /^Red alert tomorrow, /],
+] as const)("with today's orange alert and tomorrow's red one from %s shows %s", async (source, name) => {
+  const period = {
+    validFrom: toIsoInstant(getTestTime('00:00', 1)),
+    validTo: toIsoInstant(getTestTime('23:59', 1)),
+  };
+  const redAlert = createAlert({ ...period, source, level: 'red' });
+  await renderApp({ routes: serveAlerts(redAlert, createAlert()) });
+  expect(await screen.findByRole('button', { name })).toBeVisible();
+});
+
 it('leads the sentence with an orange alert', async () => {
   await renderApp({ routes: serveAlerts(createAlert()) });
   await screen.findByTestId('alert-banner');
@@ -51,6 +64,11 @@ it.each([
   await renderApp({ routes: serveAlerts(createAlert({ level })) });
   await screen.findByTestId('alert-banner');
   expect(await screen.findByLabelText(expectedLabel)).toBeVisible();
+});
+
+it('advises staying indoors when an orange alert covers every dry hour', async () => {
+  await renderApp({ routes: serveAlerts(createAlert({ validTo: toIsoInstant(getTestTime('23:59')) })) });
+  expect(await screen.findByText('Best to stay indoors')).toBeVisible();
 });
 
 it('shows the alert when the forecast fails', async () => {

@@ -5,11 +5,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/Icon';
+import { sharedStyles } from '@/components/sharedStyles';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useNow } from '@/contexts/NowContext';
 import { useIsLargeText } from '@/contexts/useFontScale';
-import { ALERT_COLORS, SPACING } from '@/theme';
+import { ALERT_COLORS } from '@/theme';
 import { AlertCheckNotice } from './AlertCheckNotice';
+import { selectBannerAlert } from './selectBannerAlert';
 import { useAlertFormatters } from './useAlertFormatters';
 import { useAlertCheck } from './useAlerts';
 
@@ -37,7 +40,7 @@ function AlertButton({ alert, otherCount, onPress }: AlertButtonProps): ReactNod
       testID="alert-banner"
       aria-label={[heading, phenomenon, ...otherLabels].join(', ')}
       onPress={onPress}
-      style={[styles.button, { backgroundColor }]}
+      style={[sharedStyles.banner, { backgroundColor }]}
     >
       <Icon name="alert" style={{ color }} />
       <Text style={[styles.summary, { color }]}>
@@ -53,17 +56,17 @@ function AlertButton({ alert, otherCount, onPress }: AlertButtonProps): ReactNod
   );
 }
 
-/** The highest alert for `place`, and a quiet notice when alerts could not be checked. Empty when all is clear. */
+/** The main alert for `place`, and a notice when alerts could not be checked. Empty when all is clear. */
 export function AlertBanner({ place }: { place: Place }): ReactNode {
   const router = useRouter();
   const { alerts, status } = useAlertCheck(place);
-  const [highestAlert, ...otherAlerts] = alerts;
+  const alert = selectBannerAlert(alerts, useNow());
   return (
     <>
-      {highestAlert && (
+      {alert && (
         <AlertButton
-          alert={highestAlert}
-          otherCount={otherAlerts.length}
+          alert={alert}
+          otherCount={alerts.length - 1}
           onPress={() => router.push({ pathname: '/place/[placeId]/alerts', params: { placeId: place.id } })}
         />
       )}
@@ -73,13 +76,5 @@ export function AlertBanner({ place }: { place: Place }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-    borderRadius: 12,
-  },
   summary: { flex: 1 },
 });

@@ -6,15 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { SPACING } from '@/theme';
+import { METEOALARM_NOTICE } from './meteoalarmNotice';
 
 const SOURCE_URLS: Record<AlertSource, string> = {
   dpc: 'https://mappe.protezionecivile.gov.it/it/mappe-rischi/bollettino-di-criticita/',
   meteoalarm: 'https://www.meteoalarm.org',
 };
-
-/** MeteoAlarm's terms prescribe these exact words. */
-const METEOALARM_NOTICE =
-  'Time delays between this website and the www.meteoalarm.org website are possible. For the most up-to-date awareness information as published by the participating National Meteorological and Hydrological Services, please refer to www.meteoalarm.org.';
 
 export function AlertSourceLink({ source }: { source: AlertSource }): ReactNode {
   const { t } = useTranslation();

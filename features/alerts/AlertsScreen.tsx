@@ -13,7 +13,7 @@ export function AlertsScreen({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation();
   const { alerts, status, refresh } = useAlertCheck(place);
   return (
-    <Screen title={t('alerts.title', { placeName: getPlaceLabel(place) })} hasBackButton>
+    <Screen title={t('alerts.title')} subtitle={getPlaceLabel(place)} hasBackButton>
       <ScrollContent isRefreshable>
         {alerts.length === 0 ? (
           <NoAlertsState status={status} refresh={refresh} />
