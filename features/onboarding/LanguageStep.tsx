@@ -10,21 +10,21 @@ import { useSettings, useUpdateSettings } from '@/contexts/useSettings';
 import { LANGUAGE_CHOICES } from '@/locales/languageChoices';
 import { SPACING } from '@/theme';
 import { type StepProps, StepScreen } from './StepScreen';
-import { useIsTallWindow } from './useIsTallWindow';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 export function LanguageStep({ navigation }: StepProps): ReactNode {
   const { t } = useTranslation();
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
-  const isTallWindow = useIsTallWindow();
+  const isCompact = useIsCompactLayout();
 
   return (
     <StepScreen
       navigation={navigation}
-      actions={<Button label={t('onboarding.next')} onPress={navigation.completeStep} />}
+      actions={<Button label={t('onboarding.next')} onPress={navigation.showNextStep} />}
     >
       <View style={styles.greeting}>
-        <GrandmotherPortrait height={isTallWindow ? 190 : 96} clothingLevel={4} />
+        <GrandmotherPortrait height={isCompact ? 96 : 190} clothingLevel={4} />
         <Text role="heading" variant="display">
           Copriti!
         </Text>

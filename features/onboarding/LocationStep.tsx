@@ -1,43 +1,35 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { GrandmotherPortrait } from '@/components/GrandmotherPortrait';
 import { Notice } from '@/components/Notice';
-import { TextButton } from '@/components/TextButton';
 import { useUpdateSettings } from '@/contexts/useSettings';
 import { FOLLOW_ME_OFF } from '../location/refreshCurrentPlace';
 import { useEnableFollowMe } from '../location/useFollowMe';
-import { type StepProps, StepScreen } from './StepScreen';
+import { PermissionStep } from './PermissionStep';
+import type { StepProps } from './StepScreen';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 export function LocationStep({ navigation }: StepProps): ReactNode {
   const { t } = useTranslation();
   const updateSettings = useUpdateSettings();
+  const isCompact = useIsCompactLayout();
   const { mutate: enableFollowMe, isPending } = useEnableFollowMe();
-
-  function allowLocation(): void {
-    enableFollowMe(undefined, { onSettled: navigation.completeStep });
-  }
 
   function skipLocation(): void {
     updateSettings(FOLLOW_ME_OFF);
-    navigation.completeStep();
+    navigation.showNextStep();
   }
 
-  const actions = (
-    <>
-      <Button label={t('onboarding.location.allow')} isDisabled={isPending} onPress={allowLocation} />
-      <TextButton label={t('onboarding.location.skip')} onPress={skipLocation} style={styles.skip} />
-    </>
-  );
   return (
-    <StepScreen navigation={navigation} actions={actions}>
-      <EmptyState title={t('onboarding.location.title')} message={t('onboarding.location.message')} />
+    <PermissionStep
+      navigation={navigation}
+      permission="location"
+      portrait={<GrandmotherPortrait height={isCompact ? 96 : 170} clothingLevel={1} />}
+      isRequesting={isPending}
+      onAllow={() => enableFollowMe(undefined, { onSettled: navigation.showNextStep })}
+      onSkip={skipLocation}
+    >
       <Notice icon="shield-outline" message={t('onboarding.location.privacy')} />
-    </StepScreen>
+    </PermissionStep>
   );
 }
-
-const styles = StyleSheet.create({
-  skip: { alignItems: 'center' },
-});

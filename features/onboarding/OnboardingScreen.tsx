@@ -1,25 +1,20 @@
-import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { BackHandler } from 'react-native';
-import { useUpdateSettings } from '@/contexts/useSettings';
 import { useFollowMe } from '../location/useFollowMe';
 import { DialectStep } from './DialectStep';
 import { LanguageStep } from './LanguageStep';
 import { LocationStep } from './LocationStep';
 import { NotificationStep } from './NotificationStep';
-import type { StepNavigation, StepProps } from './StepScreen';
+import type { StepNavigation } from './StepScreen';
 import { TownStep } from './TownStep';
+import { useCompleteOnboarding } from './useCompleteOnboarding';
 
-const STEPS: ComponentType<StepProps>[] = [
-  LanguageStep,
-  DialectStep,
-  LocationStep,
-  NotificationStep,
-  TownStep,
-];
+const STEPS = ['language', 'dialect', 'location', 'notifications', 'town'] as const;
 
 export function OnboardingScreen(): ReactNode {
-  const updateSettings = useUpdateSettings();
   const [stepIndex, setStepIndex] = useState(0);
+  const [usesTownDialect, setUsesTownDialect] = useState(false);
+  const completeOnboarding = useCompleteOnboarding(usesTownDialect);
   // Starts the first fix as soon as location is allowed, so that it is ready by the last step.
   useFollowMe();
 
@@ -36,9 +31,25 @@ export function OnboardingScreen(): ReactNode {
     stepIndex,
     stepCount: STEPS.length,
     showPreviousStep: () => setStepIndex(stepIndex - 1),
-    completeStep: () =>
-      stepIndex + 1 < STEPS.length ? setStepIndex(stepIndex + 1) : updateSettings({ isOnboarded: true }),
+    showNextStep: () => setStepIndex(stepIndex + 1),
   };
-  const Step = STEPS[stepIndex];
-  return Step && <Step navigation={navigation} />;
+
+  switch (STEPS[stepIndex]) {
+    case 'language':
+      return <LanguageStep navigation={navigation} />;
+    case 'dialect':
+      return (
+        <DialectStep
+          navigation={navigation}
+          usesTownDialect={usesTownDialect}
+          onChangeUsesTownDialect={setUsesTownDialect}
+        />
+      );
+    case 'location':
+      return <LocationStep navigation={navigation} />;
+    case 'notifications':
+      return <NotificationStep navigation={navigation} />;
+    case 'town':
+      return <TownStep navigation={navigation} onComplete={completeOnboarding} />;
+  }
 }

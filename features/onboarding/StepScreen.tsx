@@ -11,8 +11,7 @@ export interface StepNavigation {
   stepIndex: number;
   stepCount: number;
   showPreviousStep: () => void;
-  /** Shows the next step, or ends onboarding after the last. */
-  completeStep: () => void;
+  showNextStep: () => void;
 }
 
 export interface StepProps {
