@@ -27,14 +27,14 @@ interface FeedbackFieldsProps {
 export function FeedbackFields({ draft, onChange, showsAllErrors }: FeedbackFieldsProps): ReactNode {
   const { t } = useTranslation();
   const [focusedField, setFocusedField] = useState<'message' | 'email' | null>(null);
-  const isErrorDue = (field: 'message' | 'email'): boolean =>
+  const shouldShowError = (field: 'message' | 'email'): boolean =>
     showsAllErrors || (focusedField !== field && draft[field] !== '');
 
   const length = getMessageLength(draft.message);
   const messageError = getMessageError(draft.message);
   const isTooLong = messageError === 'tooLong';
-  const showsMessageError = messageError !== null && (isTooLong || isErrorDue('message'));
-  const showsEmailError = !isEmailValid(draft.email) && isErrorDue('email');
+  const showsMessageError = messageError !== null && (isTooLong || shouldShowError('message'));
+  const showsEmailError = !isEmailValid(draft.email) && shouldShowError('email');
 
   return (
     <>

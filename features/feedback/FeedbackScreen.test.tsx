@@ -66,11 +66,16 @@ describe('form', () => {
     });
   });
 
-  it('shows a toast, lists the message and clears the field', async () => {
+  it('confirms a sent message', async () => {
     await openForm();
     await sendMessage();
     expect(screen.getByText('Sent. Thank you, love!')).toBeOnTheScreen();
     expect(await findRow('Sent')).toBeVisible();
+  });
+
+  it('clears the field after sending', async () => {
+    await openForm();
+    await sendMessage();
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
   });
 

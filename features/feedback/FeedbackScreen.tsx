@@ -7,6 +7,7 @@ import { GrandmotherPortrait } from '@/components/GrandmotherPortrait';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { Text } from '@/components/Text';
+import { useIsLargeText } from '@/contexts/useFontScale';
 import { SPACING } from '@/theme';
 import { FeedbackFields } from './FeedbackFields';
 import { FeedbackList } from './FeedbackList';
@@ -17,6 +18,7 @@ export function FeedbackScreen(): ReactNode {
   const { t } = useTranslation();
   const [draft, setDraft] = useFeedbackDraft();
   const [isSubmitRejected, setIsSubmitRejected] = useState(false);
+  const isLargeText = useIsLargeText();
   const submission = useSubmitFeedback();
 
   function submitDraft(): void {
@@ -40,7 +42,7 @@ export function FeedbackScreen(): ReactNode {
             <Text variant="title" style={styles.invitation}>
               {t('feedback.invitation')}
             </Text>
-            <GrandmotherPortrait height={88} />
+            {!isLargeText && <GrandmotherPortrait height={88} />}
           </View>
           <FeedbackFields draft={draft} onChange={setDraft} showsAllErrors={isSubmitRejected} />
           <FeedbackList />

@@ -3,12 +3,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GrandmotherPortrait } from '@/components/GrandmotherPortrait';
 import { Text } from '@/components/Text';
+import { useIsLargeText } from '@/contexts/useFontScale';
 import { SPACING } from '@/theme';
 
 export function PushContent({ push }: { push: PushText }): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      <GrandmotherPortrait height={48} />
+      {!isLargeText && <GrandmotherPortrait height={48} />}
       <View style={styles.texts}>
         <Text isEmphasized>{push.title}</Text>
         <Text>{push.body}</Text>

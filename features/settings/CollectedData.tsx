@@ -35,6 +35,6 @@ export function CollectedData(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  topic: { flexDirection: 'row', gap: SPACING.md },
+  topic: { flexDirection: 'row', gap: SPACING.md, marginTop: SPACING.sm },
   texts: { flex: 1 },
 });

@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
-import { CREDITS, LICENCE_URLS, METEOALARM_NOTICE } from './credits';
+import { METEOALARM_NOTICE } from '../alerts/meteoalarmNotice';
+import { CREDITS, LICENCE_URLS } from './credits';
 
 function ExternalLink({ url, ...texts }: { title: string; subtitle: string; url: string }): ReactNode {
   const icon = <Icon name="arrow-top-right" size={20} color="textSecondary" />;
@@ -34,7 +35,7 @@ export function CreditList(): ReactNode {
           />
         ))}
       </View>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" accessibilityLanguage="en">
         {METEOALARM_NOTICE}
       </Text>
     </>

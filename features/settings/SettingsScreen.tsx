@@ -16,11 +16,13 @@ export function SettingsScreen(): ReactNode {
     <Screen title={t('common.tabs.settings')}>
       <ScrollContent style={styles.content}>
         <FollowMeToggle />
-        <LanguageSettings />
         <View>
-          <DisplaySettings />
           <SettingsLink href="/notifications" icon="bell-outline" title={t('notifications.title')} />
           <SettingsLink href="/widget" icon="widgets-outline" title={t('widget.title')} />
+          <LanguageSettings />
+        </View>
+        <View>
+          <DisplaySettings />
           <SettingsLink href="/feedback" icon="email-outline" title={t('feedback.title')} />
           <SettingsLink href="/data" icon="shield-outline" title={t('settings.data.title')} />
         </View>

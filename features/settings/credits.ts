@@ -40,7 +40,3 @@ export const LICENCE_URLS = {
   'CC BY 4.0': 'https://creativecommons.org/licenses/by/4.0/',
   'CC BY-SA 4.0': 'https://creativecommons.org/licenses/by-sa/4.0/',
 };
-
-/** MeteoAlarm's terms prescribe this wording, so it is not translated. */
-export const METEOALARM_NOTICE =
-  'Time delays between this website and the www.meteoalarm.org website are possible. For the most up-to-date awareness information as published by the participating National Meteorological and Hydrological Services, please refer to www.meteoalarm.org.';

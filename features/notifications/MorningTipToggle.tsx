@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { DateTimeDialog } from '@/components/DateTimeDialog';
 import { TextButton } from '@/components/TextButton';
 import { useSettings } from '@/contexts/useSettings';
-import { NotificationToggle } from '../notifications/NotificationToggle';
-import { useUpdateNotificationPrefs } from '../notifications/useUpdateNotificationPrefs';
+import { NotificationToggle } from './NotificationToggle';
+import { useUpdateNotificationPrefs } from './useUpdateNotificationPrefs';
 
 export function MorningTipToggle(): ReactNode {
   const { t } = useTranslation();
