@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
-import { sharedStyles } from './sharedStyles';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { sharedStyles } from './sharedStyles';
 
 interface ListRowProps extends Omit<TouchableProps, 'aria-label' | 'style'> {
   title: string;

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { ColorName } from '@/theme';
 import { Icon, type IconName } from './Icon';
-import { sharedStyles } from './sharedStyles';
 import { Text } from './Text';
+import { sharedStyles } from './sharedStyles';
 
 interface NoticeProps {
   icon: IconName;

@@ -6,8 +6,8 @@ import { FONT_FAMILIES, TEXT_STYLES } from '@/theme';
 import type { Choice } from './Choices';
 import { Icon } from './Icon';
 import { LabeledValue } from './LabeledValue';
-import { sharedStyles } from './sharedStyles';
 import { Touchable } from './Touchable';
+import { sharedStyles } from './sharedStyles';
 
 interface PickerRowProps<Value> {
   label: string;

@@ -26,6 +26,13 @@ test('alerts: several alerts', async ({ openApp, page, context }) => {
   await captureScreen(page, 'alerts-warning-scrolled', { isScrolled: true });
 });
 
+test('alerts: loading', async ({ openApp, page }) => {
+  await page.route('**/alerts?*', () => {});
+  await openApp({ scenario: 'dry-day', path: `/place/${PLACE_IDS.bologna}/alerts` });
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'alerts-loading');
+});
+
 test('alerts: unchecked, then none', async ({ openApp, page, server }) => {
   await openApp({ scenario: 'alerts-outage', path: `/place/${PLACE_IDS.bologna}/alerts` });
   await expect(page.getByRole('heading', { name: 'Alerts could not be checked' })).toBeVisible();

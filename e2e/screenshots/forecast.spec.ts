@@ -21,12 +21,26 @@ test('hourly and week', async ({ openApp, page, context }) => {
   await captureScreen(page, 'hourly-offline');
 });
 
-test('hourly: loading, then error', async ({ openApp, page }) => {
-  await page.route('**/forecast?*', () => {});
-  await openApp({ scenario: 'dry-day', path: `/place/${PLACE_IDS.bologna}/hours` });
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await captureScreen(page, 'hourly-loading');
+for (const [name, route] of Object.entries({ hourly: 'hours', week: 'week' })) {
+  const path = `/place/${PLACE_IDS.bologna}/${route}`;
 
-  await expect(page.getByRole('heading', { name: 'Forecast not available' })).toBeVisible();
-  await captureScreen(page, 'hourly-error');
-});
+  test(`${name}: loading, then error`, async ({ openApp, page }) => {
+    await page.route('**/forecast?*', () => {});
+    await openApp({ scenario: 'dry-day', path });
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await captureScreen(page, `${name}-loading`);
+
+    await expect(page.getByRole('heading', { name: 'Forecast not available' })).toBeVisible();
+    await captureScreen(page, `${name}-error`);
+  });
+
+  test(`${name}: old data`, async ({ openApp, page, context, server }) => {
+    await openApp({ path });
+    await expect(page.getByLabel('chance of rain').filter({ visible: true }).first()).toBeVisible();
+    await context.setOffline(true);
+    await server.advanceClock(26 * 60);
+    await page.reload();
+    await expect(page.getByText('Old data ·').filter({ visible: true })).toBeVisible();
+    await captureScreen(page, `${name}-old`);
+  });
+}

@@ -1,8 +1,7 @@
 import { PLACE_IDS } from '@/test/placeIds';
 import { captureScreen } from '../support/captureScreen';
+import { LONGEST_NAME_PLACE_ID } from '../support/extremeValues';
 import { expect, test } from '../support/fixtures';
-
-const LONGEST_NAME_PLACE_ID = '068038';
 
 test('places', async ({ openApp, page, context }) => {
   const { bologna, lecce, bolzano } = PLACE_IDS;
@@ -52,6 +51,22 @@ test('places with location refused', async ({ openApp, page }) => {
   await page.getByRole('button', { name: 'Edit' }).click();
   await page.getByRole('button', { name: 'Delete Bologna' }).click();
   await captureScreen(page, 'places-delete-blocked');
+});
+
+test('search', async ({ openApp, page }) => {
+  await openApp({ scenario: 'dry-day', placeIds: [] });
+  await expect(page.getByText('Add your town')).toBeVisible();
+  await captureScreen(page, 'today-no-town');
+
+  await page.getByRole('button', { name: 'Search', exact: true }).click();
+  await page.getByRole('searchbox').fill('san valentino');
+  const townRow = page.getByRole('button', { name: /^San Valentino in Abruzzo/ });
+  await expect(townRow).toBeVisible();
+  await captureScreen(page, 'search');
+
+  await townRow.click();
+  await expect(page.getByTestId('advice-sentence')).toBeVisible();
+  await captureScreen(page, 'today-unsaved-town');
 });
 
 test('the first fix', async ({ openApp, page }) => {

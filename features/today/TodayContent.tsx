@@ -21,8 +21,8 @@ import { DayDetails } from './DayDetails';
 import { DryWindowSection } from './DryWindowSection';
 import { HoursSection } from './HoursSection';
 import { TodaySkeleton } from './TodaySkeleton';
-import { buildTodayWeather } from './todayWeather';
 import { WeekSection } from './WeekSection';
+import { buildTodayWeather } from './todayWeather';
 
 export function TodayContent({ place }: { place: Place }): ReactNode {
   const openRadar = useOpenRadar();
