@@ -5,18 +5,19 @@ import { renderApp } from '@/test/renderApp';
 async function enableOuting() {
   const { services } = await renderApp({ initialUrl: '/notifications' });
   fireEvent.press(await screen.findByLabelText('Saturday outing'));
-  await screen.findByLabelText('Bologna');
+  await screen.findByRole('searchbox');
   return () => services.settingsStore.getSettings().notificationPrefs;
 }
 
-it('starts with the first saved place', async () => {
+it('asks for a place when it is turned on', async () => {
   const getPrefs = await enableOuting();
+  fireEvent.press(screen.getAllByLabelText(/^Bologna,/)[0]!);
+  await screen.findByLabelText('Bologna');
   expect(getPrefs()).toMatchObject({ fridayOuting: true, outingPlaceId: PLACE_IDS.bologna });
 });
 
 it('accepts a mountain site as the place', async () => {
   const getPrefs = await enableOuting();
-  fireEvent.press(screen.getByLabelText('Bologna'));
   fireEvent.changeText(screen.getByRole('searchbox'), 'corno grande');
   fireEvent.press((await screen.findAllByLabelText(/^Corno Grande,/))[0]!);
   await screen.findByLabelText('Corno Grande');
