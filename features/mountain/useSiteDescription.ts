@@ -1,9 +1,9 @@
-import { formatDecimal } from '@copriti/core/locale';
 import type { Place } from '@copriti/core/places';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSettings } from '@/contexts/useSettings';
+import { formatElevation } from './formatElevation';
 import { isOutingKind } from './outingKinds';
 
 /** "Peak · 2,912 m · Gran Sasso". It names the massif, because a site's province is only an estimate. */
@@ -18,7 +18,5 @@ export function useSiteDescription(site: Place & { massif?: string | null }): st
     initialData: site.massif,
   });
   const kindName = isOutingKind(site.kind) && t(`mountain.kinds.${site.kind}`);
-  return [kindName, `${formatDecimal(site.elevationM, language, 0)}\u00a0m`, massif]
-    .filter(Boolean)
-    .join(' · ');
+  return [kindName, formatElevation(site.elevationM, language), massif].filter(Boolean).join(' · ');
 }

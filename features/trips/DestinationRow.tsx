@@ -1,15 +1,22 @@
-import { formatDecimal } from '@copriti/core/locale';
 import type { Destination } from '@copriti/core/trips';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { WeatherIcon } from '@/components/WeatherIcon';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useIsLargeText } from '@/contexts/useFontScale';
 import { useFormatters } from '@/contexts/useFormatters';
 import { useSettings } from '@/contexts/useSettings';
+import { useAlertFormatters } from '../alerts/useAlertFormatters';
+import { useAlerts } from '../alerts/useAlerts';
+import { formatElevation } from '../mountain/formatElevation';
+import { findTripAlert } from './findTripAlert';
+
+const ICON_SIZE = 36;
 
 export function DestinationRow({
   destination: { place, day, score, drivingMinutes },
@@ -20,20 +27,35 @@ export function DestinationRow({
   const { colors } = useTheme();
   const { language } = useSettings();
   const { formatSky, formatTemperature } = useFormatters();
+  const { formatLevel, formatPhenomenon } = useAlertFormatters();
   const router = useRouter();
+  const isLargeText = useIsLargeText();
+  const alert = findTripAlert(useAlerts(place), day.date);
+
+  const isPass = place.kind === 'pass';
   const details = [
-    place.kind === 'pass' ? `${formatDecimal(place.elevationM, language, 0)} m` : place.province,
+    isPass ? formatElevation(place.elevationM, language) : place.province,
     t('trips.drivingTime', { minutes: drivingMinutes }),
     formatTemperature(day.maxC),
-  ];
+  ].join(' · ');
+  const icon = alert ? (
+    <Icon name="alert-outline" size={ICON_SIZE} color="danger" />
+  ) : (
+    <WeatherIcon weatherCode={day.weatherCodeDom} size={ICON_SIZE} />
+  );
+
+  function openForecast(): void {
+    const pathname = isPass ? '/site/[placeId]' : '/place/[placeId]/hours';
+    router.push({ pathname, params: { placeId: place.id, date: day.date } });
+  }
 
   return (
     <ListRow
       testID="destination"
       title={place.name}
-      subtitle={details.join(' · ')}
+      subtitle={alert ? `${formatLevel(alert)} · ${formatPhenomenon(alert)}\n${details}` : details}
       valueLabel={`${formatSky(day.weatherCodeDom)}, ${t('trips.score', { score })}`}
-      leading={<WeatherIcon weatherCode={day.weatherCodeDom} />}
+      leading={!isLargeText && icon}
       trailing={
         <View style={styles.score}>
           <Text variant="title">{score}</Text>
@@ -42,9 +64,7 @@ export function DestinationRow({
           </View>
         </View>
       }
-      onPress={() =>
-        router.push({ pathname: '/place/[placeId]/hours', params: { placeId: place.id, date: day.date } })
-      }
+      onPress={openForecast}
     />
   );
 }

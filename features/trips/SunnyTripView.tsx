@@ -1,9 +1,10 @@
 import type { Place } from '@copriti/core/places';
-import { type CalendarDate, getRomeDate } from '@copriti/core/time';
-import { getDefaultTripDate, type TripMode } from '@copriti/core/trips';
+import type { CalendarDate } from '@copriti/core/time';
+import { getDefaultTripDate, listTripDates, type TripMode } from '@copriti/core/trips';
 import { type ReactNode, useState } from 'react';
 import { ScrollContent } from '@/components/ScrollContent';
 import { useNow } from '@/contexts/NowContext';
+import { AlertBanner } from '../alerts/AlertBanner';
 import { NoTownState } from '../places/NoTownState';
 import { useSelectedTown, useUserTowns } from '../places/useUserTowns';
 import { TripControls } from './TripControls';
@@ -22,11 +23,12 @@ export function SunnyTripView(): ReactNode {
   const start = userTowns.find((town) => town.id === chosenStart?.id) ?? chosenStart ?? selectedTown;
   if (!start) return <NoTownState />;
 
-  const date = chosenDate && chosenDate >= getRomeDate(now) ? chosenDate : getDefaultTripDate(now);
+  const date = listTripDates(now).find((tripDate) => tripDate === chosenDate) ?? getDefaultTripDate(now);
   const form: TripForm = { start, date, mode, setStart, setDate, setMode };
   return (
     <ScrollContent isRefreshable>
       <TripControls form={form} />
+      <AlertBanner place={start} />
       <TripSearchResults form={form} />
     </ScrollContent>
   );
