@@ -6,13 +6,13 @@ import { QueryPlaceholder } from '@/components/QueryPlaceholder';
 import { ScrollContent } from '@/components/ScrollContent';
 import { ListSkeleton } from '@/components/Skeleton';
 import { StaleDataNotice } from '@/components/StaleDataNotice';
-import { AlertCheckNotice } from '../alerts/AlertCheckNotice';
+import { AlertBanner } from '../alerts/AlertBanner';
 import { ForecastFooter } from '../forecast/ForecastFooter';
 import { ActivitySearch } from './ActivitySearch';
 import { useActivityConditions } from './useActivityConditions';
 
 export function ActivitiesView({ town }: { town: Place }): ReactNode {
-  const { forecastQuery, alertStatus, conditions } = useActivityConditions(town);
+  const { forecastQuery, conditions } = useActivityConditions(town);
   if (!conditions || !findDay(conditions.forecast, getAdviceDate(conditions.now))) {
     return <QueryPlaceholder query={forecastQuery} skeleton={<ListSkeleton rowCount={9} rowHeight={48} />} />;
   }
@@ -20,7 +20,7 @@ export function ActivitiesView({ town }: { town: Place }): ReactNode {
   return (
     <ScrollContent isRefreshable>
       <StaleDataNotice query={forecastQuery} />
-      <AlertCheckNotice status={alertStatus} />
+      <AlertBanner place={town} />
       <ActivitySearch town={town} conditions={conditions} />
       <ForecastFooter fetchedAt={conditions.forecast.fetchedAt} />
     </ScrollContent>

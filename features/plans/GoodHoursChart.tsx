@@ -19,14 +19,21 @@ import { type ColorName, SPACING } from '@/theme';
 import { useFormatHourRange } from '../today/useFormatHourRange';
 
 const DAY_COLUMN_WIDTH = 56;
-const LEGEND_COLORS = ['success', 'rain', 'danger'] as const;
+const STATUS_COLORS = {
+  good: 'success',
+  wet: 'rain',
+  dangerous: 'danger',
+  unsuitable: 'divider',
+  unavailable: 'surface',
+} satisfies Record<string, ColorName>;
+const LEGEND_STATUSES = ['good', 'unsuitable', 'wet', 'dangerous'] as const;
 
-function getSegmentColor(scoredHour: ScoredHour | undefined): ColorName {
-  if (!scoredHour || scoredHour.failures.includes('past')) return 'surface';
+function getHourStatus(scoredHour: ScoredHour | undefined): keyof typeof STATUS_COLORS {
+  if (!scoredHour || scoredHour.failures.includes('past')) return 'unavailable';
   const { failures } = scoredHour;
-  if (failures.length === 0) return 'success';
-  if (failures.includes('alert') || failures.includes('storm')) return 'danger';
-  return failures.includes('rain') || failures.includes('snowfall') ? 'rain' : 'divider';
+  if (failures.length === 0) return 'good';
+  if (failures.includes('alert') || failures.includes('storm')) return 'dangerous';
+  return failures.includes('rain') || failures.includes('snowfall') ? 'wet' : 'unsuitable';
 }
 
 export function GoodHoursChart({
@@ -40,11 +47,12 @@ export function GoodHoursChart({
   const dayColumnWidth = DAY_COLUMN_WIDTH * useFontScale('body');
   const { startHour, endHour } = WINDOW_BOUNDS[ACTIVITIES[activityKey].window];
   const hoursOfDay = Array.from({ length: endHour - startHour }, (_, index) => (startHour + index) % 24);
-  const usedColors = days.flatMap((day) => day.scoredHours.map(getSegmentColor));
+  const usedStatuses = days.flatMap((day) => day.scoredHours.map(getHourStatus));
 
   function getSegmentColors({ scoredHours }: ActivityDay): ColorName[] {
-    return hoursOfDay.map((hourOfDay) =>
-      getSegmentColor(scoredHours.find(({ hour }) => getRomeHour(hour.time) === hourOfDay)),
+    return hoursOfDay.map(
+      (hourOfDay) =>
+        STATUS_COLORS[getHourStatus(scoredHours.find(({ hour }) => getRomeHour(hour.time) === hourOfDay))],
     );
   }
 
@@ -70,9 +78,10 @@ export function GoodHoursChart({
         <HourBarAxis startHour={startHour} endHour={endHour} />
       </View>
       <View aria-hidden style={styles.legend}>
-        {LEGEND_COLORS.filter((color) => usedColors.includes(color)).map((color) => (
-          <Text key={color} variant="caption" color="textSecondary">
-            <Icon name="square-rounded" size={13} color={color} /> {t(`plans.chart.legend.${color}`)}
+        {LEGEND_STATUSES.filter((status) => usedStatuses.includes(status)).map((status) => (
+          <Text key={status} variant="caption" color="textSecondary">
+            <Icon name="square-rounded" size={13} color={STATUS_COLORS[status]} />{' '}
+            {t(`plans.chart.legend.${status}`)}
           </Text>
         ))}
       </View>

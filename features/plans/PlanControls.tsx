@@ -1,6 +1,6 @@
 import { type ActivityKey, type DateRange, getPlannableRange } from '@copriti/core/activities';
-import type { Place, PlaceKind } from '@copriti/core/places';
-import type { CalendarDate } from '@copriti/core/time';
+import type { Place } from '@copriti/core/places';
+import { type CalendarDate, getRomeDate } from '@copriti/core/time';
 import { useRouter } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,11 +10,11 @@ import { FieldButton } from '@/components/FieldButton';
 import { useNow } from '@/contexts/NowContext';
 import { SPACING } from '@/theme';
 import { TownChooser } from '../places/TownChooser';
-import { getPlaceLabel, TOWN_KINDS } from '../places/userPlaces';
+import { getPlaceLabel } from '../places/userPlaces';
+import { SkiAreaChooser } from '../snow/SkiAreaChooser';
 import { useDayNames } from './useDayNames';
 
 const FIELDS = ['place', 'fromDate', 'toDate'] as const;
-const SKIING_KINDS: readonly PlaceKind[] = ['skiArea'];
 
 interface PlanControlsProps {
   activityKey: ActivityKey;
@@ -27,8 +27,16 @@ export function PlanControls({ activityKey, place, range }: PlanControlsProps): 
   const { t } = useTranslation();
   const { formatDayTitle } = useDayNames();
   const router = useRouter();
-  const limits = getPlannableRange(activityKey, useNow());
+  const now = useNow();
+  const limits = getPlannableRange(activityKey, now);
   const [openField, setOpenField] = useState<(typeof FIELDS)[number] | null>(null);
+  const closeField = (): void => setOpenField(null);
+  const setPlace = ({ id }: Place): void => router.setParams({ placeId: id });
+
+  /** After midnight, a night in progress still has the date of its evening. */
+  function formatDate(date: CalendarDate): string {
+    return date < getRomeDate(now) ? t('plans.result.tonight') : formatDayTitle(date);
+  }
 
   function setDate(field: keyof DateRange, date: CalendarDate): void {
     const newRange = { ...range, [field]: date };
@@ -41,18 +49,16 @@ export function PlanControls({ activityKey, place, range }: PlanControlsProps): 
         <FieldButton
           key={field}
           label={t(`plans.fields.${field}.label`)}
-          value={field === 'place' ? getPlaceLabel(place) : formatDayTitle(range[field])}
+          value={field === 'place' ? getPlaceLabel(place) : formatDate(range[field])}
           onPress={() => setOpenField(field)}
         />
       ))}
-      {openField === 'place' && (
-        <TownChooser
-          title={t('plans.fields.place.title')}
-          kinds={activityKey === 'skiing' ? SKIING_KINDS : TOWN_KINDS}
-          onSelect={({ id }) => router.setParams({ placeId: id })}
-          onClose={() => setOpenField(null)}
-        />
-      )}
+      {openField === 'place' &&
+        (activityKey === 'skiing' ? (
+          <SkiAreaChooser onSelect={setPlace} onClose={closeField} />
+        ) : (
+          <TownChooser title={t('plans.fields.place.title')} onSelect={setPlace} onClose={closeField} />
+        ))}
       {openField !== null && openField !== 'place' && (
         <DatePicker
           title={t(`plans.fields.${openField}.title`)}
@@ -60,7 +66,7 @@ export function PlanControls({ activityKey, place, range }: PlanControlsProps): 
           minDate={limits.fromDate}
           maxDate={limits.toDate}
           onConfirm={(date) => setDate(openField, date)}
-          onClose={() => setOpenField(null)}
+          onClose={closeField}
         />
       )}
     </View>
@@ -68,5 +74,5 @@ export function PlanControls({ activityKey, place, range }: PlanControlsProps): 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xs },
 });

@@ -1,4 +1,4 @@
-import { createAlert, createAlertReport, createForecast } from '@copriti/core/testing';
+import { createAlert, createAlertReport, createForecast, getTestTime } from '@copriti/core/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { TestDeviceOptions } from '@/test/createTestDevice';
 import { PLACE_IDS } from '@/test/placeIds';
@@ -95,6 +95,27 @@ it('judges skiing at a chosen ski area', async () => {
     routes: { 'GET /forecast': getForecast },
   });
   fireEvent.press(await screen.findByLabelText('Where, Bologna'));
-  fireEvent.press(screen.getByLabelText(/^Livigno/));
+  fireEvent.press(await screen.findByLabelText(/^Livigno/));
   expect(await screen.findByText('Good')).toBeOnTheScreen();
+});
+
+it('offers nearby ski areas as the place for skiing', async () => {
+  await renderApp({ initialUrl: `/activity/skiing?placeId=${PLACE_IDS.bologna}` });
+  fireEvent.press(await screen.findByLabelText('Where, Bologna'));
+  expect(await screen.findByLabelText(/^Corno alle Scale/)).toBeOnTheScreen();
+});
+
+it('starts from tonight for stargazing after midnight', async () => {
+  await renderApp({
+    initialUrl: `/activity/stargazing?placeId=${PLACE_IDS.bologna}`,
+    now: getTestTime('00:30'),
+  });
+  expect(await screen.findByLabelText('From, Tonight')).toBeOnTheScreen();
+});
+
+it('shows a yellow alert beside a good verdict', async () => {
+  await renderLaundryPlan('', {
+    routes: { 'GET /alerts': () => createAlertReport([createAlert({ level: 'yellow' })]) },
+  });
+  expect(await screen.findByTestId('alert-banner')).toBeOnTheScreen();
 });

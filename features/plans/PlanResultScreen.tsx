@@ -3,29 +3,28 @@ import type { Place } from '@copriti/core/places';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
 import { FailureState } from '@/components/FailureState';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { StaleDataNotice } from '@/components/StaleDataNotice';
 import { Text } from '@/components/Text';
-import { TextButton } from '@/components/TextButton';
 import { useNow } from '@/contexts/NowContext';
 import { useIsLargeText } from '@/contexts/useFontScale';
 import { useSettings } from '@/contexts/useSettings';
 import { AlertBanner } from '../alerts/AlertBanner';
-import { AlertCheckNotice } from '../alerts/AlertCheckNotice';
 import { ForecastFooter } from '../forecast/ForecastFooter';
 import { GoodHoursChart } from './GoodHoursChart';
+import { PlanActions } from './PlanActions';
 import { PlanControls } from './PlanControls';
 import { PlanHeadline, PlanHeadlineSkeleton } from './PlanHeadline';
-import { ReminderToggle } from './ReminderToggle';
-import { SavePlanButtons } from './SavePlanButtons';
 import { getRemainingRange, hasPlanEnded, type PlanRequest } from './planRange';
 import { useActivityConditions } from './useActivityConditions';
 import { useDayNames } from './useDayNames';
 import { useDeletePlanAction } from './useDeletePlanAction';
-import { useFixedPlaceId, useSavedPlan } from './useSavedPlan';
+import { useFixedPlaceId } from './useFixedPlaceId';
+import { useSavedPlan } from './useSavedPlan';
 
 export function PlanResultScreen({ request, place }: { request: PlanRequest; place: Place }): ReactNode {
   const { t } = useTranslation();
@@ -35,7 +34,7 @@ export function PlanResultScreen({ request, place }: { request: PlanRequest; pla
   const now = useNow();
   const isLargeText = useIsLargeText();
   const getDeleteAction = useDeletePlanAction();
-  const { forecastQuery, alertStatus, conditions } = useActivityConditions(place);
+  const { forecastQuery, conditions } = useActivityConditions(place);
 
   const { activityKey } = request;
   const range = getRemainingRange(request, now);
@@ -63,27 +62,21 @@ export function PlanResultScreen({ request, place }: { request: PlanRequest; pla
   }
 
   const { nextDate } = result;
-  const actions = plan ? (
-    <ReminderToggle plan={plan} />
-  ) : (
-    fixedPlaceId && <SavePlanButtons placeId={fixedPlaceId} range={range} result={result} />
+  const actions = fixedPlaceId && (
+    <PlanActions savedPlan={plan} placeId={fixedPlaceId} range={range} result={result} />
   );
   return (
     <Screen {...screenProps} hasBackButton footer={!isLargeText && actions}>
       <ScrollContent isRefreshable>
         <StaleDataNotice query={forecastQuery} />
-        {result.reason === 'alert' ? (
-          <AlertBanner place={place} />
-        ) : (
-          <AlertCheckNotice status={alertStatus} />
-        )}
+        <AlertBanner place={place} />
         {hasPlanEnded(request, now) && <Notice icon="history" message={t('plans.result.ended')} />}
         <PlanHeadline result={result} />
         <Text testID="plan-sentence" variant="headline">
           {renderPlanSentence(result, conditions, settings)}
         </Text>
         {nextDate && (
-          <TextButton
+          <Button
             label={t('plans.result.showDay', { day: formatDay(nextDate) })}
             onPress={() => router.setParams({ fromDate: nextDate, toDate: nextDate })}
           />

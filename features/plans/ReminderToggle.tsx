@@ -1,11 +1,8 @@
 import { getRomeClockTime, getRomeDate, toEpochMs } from '@copriti/core/time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Toggle } from '@/components/Toggle';
 import { useNow } from '@/contexts/NowContext';
-import { useTheme } from '@/contexts/ThemeContext';
-import { SPACING } from '@/theme';
 import { PermissionNotice } from '../notifications/PermissionNotice';
 import { usePushPermission, useRequestPushPermission } from '../notifications/usePushPermission';
 import { type Plan, updatePlanReminder } from './planRepository';
@@ -16,7 +13,6 @@ import { usePlanMutation } from './usePlans';
 export function ReminderToggle({ plan }: { plan: Plan }): ReactNode {
   const { t } = useTranslation();
   const { formatDayTitle } = useDayNames();
-  const { colors } = useTheme();
   const now = useNow();
   const permission = usePushPermission();
   const requestPermission = useRequestPushPermission();
@@ -37,7 +33,7 @@ export function ReminderToggle({ plan }: { plan: Plan }): ReactNode {
   }
 
   return (
-    <View style={[styles.section, { borderColor: colors.divider }]}>
+    <>
       <Toggle
         label={t('plans.reminder.label')}
         description={describeReminder()}
@@ -45,10 +41,6 @@ export function ReminderToggle({ plan }: { plan: Plan }): ReactNode {
         onChange={handleChange}
       />
       {plan.reminder && <PermissionNotice />}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: SPACING.sm, marginTop: -SPACING.md, paddingTop: SPACING.md, borderTopWidth: 1 },
-});

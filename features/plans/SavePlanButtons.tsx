@@ -41,12 +41,15 @@ export function SavePlanButtons({ placeId, range, result }: SavePlanButtonsProps
     if (reminder) void requestPermission();
   }
 
+  const hasBestHours = result.bestDay.bestHours !== null;
   return (
     <View>
-      <Button label={t('plans.result.saveWithReminder')} onPress={() => savePlan({ reminder: true })} />
+      {hasBestHours && (
+        <Button label={t('plans.result.saveWithReminder')} onPress={() => savePlan({ reminder: true })} />
+      )}
       <TextButton
         variant="body"
-        label={t('plans.result.saveOnly')}
+        label={t(hasBestHours ? 'plans.result.saveOnly' : 'plans.result.saveAnyway')}
         onPress={() => savePlan({ reminder: false })}
         style={styles.secondaryButton}
       />

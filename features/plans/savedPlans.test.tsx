@@ -143,6 +143,13 @@ it('lists a plan with its place, time and verdict', async () => {
   ).toBeOnTheScreen();
 });
 
+it('says when the listed verdicts come from an old forecast', async () => {
+  const { device } = await savePlan();
+  const whileClosed = () => device.network.setOnline(false);
+  await restartApp(device, { url: '/saved-plans', now: getTestTime('08:00', 1), whileClosed });
+  expect(await screen.findByText(/^Old data · /)).toBeOnTheScreen();
+});
+
 it('marks an ended plan and gives it no verdict', async () => {
   await restartApp((await savePlan()).device, { url: '/saved-plans', now: getTestTime('08:00', 3) });
   expect(await screen.findByLabelText('Laundry, Bologna · ended 17 April')).toBeOnTheScreen();
