@@ -1,34 +1,28 @@
 import { getClothingLevel } from '@copriti/core/advice';
 import type { Outing } from '@copriti/core/mountain';
-import { getRomeClockTime } from '@copriti/core/time';
+import { type EpochMs, getRomeClockTime } from '@copriti/core/time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GrandmotherPortrait } from '@/components/GrandmotherPortrait';
-import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useNow } from '@/contexts/NowContext';
 import { useIsLargeText } from '@/contexts/useFontScale';
 import { SPACING } from '@/theme';
+import { VerdictLabel } from '../plans/VerdictLabel';
 
 interface OutingProps {
   outing: Outing;
 }
 
-function ReturnTime({ outing: { verdict, returnTime } }: OutingProps): ReactNode {
+function ReturnTime({ verdict, returnTime }: { verdict: 'good' | 'fair'; returnTime: EpochMs }): ReactNode {
   const { t } = useTranslation();
   const time = getRomeClockTime(returnTime);
   const verdictName = t(`mountain.verdicts.${verdict}`);
-  const color = verdict === 'good' ? 'success' : 'text';
   return (
     <View accessible aria-label={`${verdictName}. ${t('mountain.returnBy')} ${time}`}>
-      <View style={styles.verdict}>
-        <Icon name={verdict === 'good' ? 'check-circle' : 'alert-circle-outline'} size={20} color={color} />
-        <Text color={color} isEmphasized style={styles.fill}>
-          {verdictName}
-        </Text>
-      </View>
-      <Text variant="caption" color="textSecondary">
+      <VerdictLabel verdict={verdict} label={verdictName} />
+      <Text variant="caption" color="textSecondary" style={styles.timeLabel}>
         {t('mountain.returnBy')}
       </Text>
       <Text variant="temperature" numberOfLines={1} adjustsFontSizeToFit style={styles.time}>
@@ -65,7 +59,9 @@ export function OutingHeadline({ outing }: OutingProps): ReactNode {
   return (
     <View style={styles.row}>
       <View style={styles.fill}>
-        {(verdict === 'good' || verdict === 'fair') && <ReturnTime outing={outing} />}
+        {(verdict === 'good' || verdict === 'fair') && (
+          <ReturnTime verdict={verdict} returnTime={outing.returnTime} />
+        )}
         {verdict === 'no' && <Warning outing={outing} />}
         {verdict === 'unknown' && (
           <Text role="heading" variant="display" color="textSecondary">
@@ -85,6 +81,6 @@ export function OutingHeadline({ outing }: OutingProps): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', minHeight: 128 },
   fill: { flex: 1 },
-  verdict: { flexDirection: 'row', alignItems: 'center', gap: 6, marginBottom: SPACING.sm },
+  timeLabel: { marginTop: SPACING.sm },
   time: { letterSpacing: -3 },
 });

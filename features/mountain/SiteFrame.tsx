@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { IconButtonProps } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useIsLargeText } from '@/contexts/useFontScale';
 import { SCREEN_PADDING, SPACING } from '@/theme';
 import { useDeletePlace, useSavedPlaces, useSavePlace } from '../places/useSavedPlaces';
 import { useSiteDescription } from './useSiteDescription';
@@ -15,6 +16,7 @@ export function SiteFrame({ site, children }: PropsWithChildren<{ site: Place }>
   const savePlace = useSavePlace();
   const deletePlace = useDeletePlace();
   const description = useSiteDescription(site);
+  const isLargeText = useIsLargeText();
   const isSaved = useSavedPlaces().some(({ id }) => id === site.id);
   const saveAction: IconButtonProps = isSaved
     ? { icon: 'star', label: t('mountain.sites.remove'), onPress: () => deletePlace(site.id) }
@@ -22,7 +24,12 @@ export function SiteFrame({ site, children }: PropsWithChildren<{ site: Place }>
 
   return (
     <Screen title={site.name} hasBackButton trailingAction={saveAction}>
-      <Text color="textSecondary" align="center" style={styles.description}>
+      <Text
+        variant={isLargeText ? 'caption' : 'body'}
+        color="textSecondary"
+        align="center"
+        style={styles.description}
+      >
         {description}
       </Text>
       {children}

@@ -29,11 +29,33 @@ it('shows a fine day with its return time and conditions', async () => {
   expect(screen.getByLabelText('View, Likely, 10% cloud at midday')).toBeVisible();
 });
 
-it('flags dangerous wind, and offers no return time at sunset', async () => {
-  await renderSite({ overrideHour: () => ({ gustKmh: 60 }) });
-  expect(await screen.findByRole('heading', { name: 'Don’t set out' })).toBeVisible();
-  expect(screen.getByLabelText('Ridge wind, 60 km/h, dangerous')).toBeVisible();
-  expect(screen.queryByText(/18:55/)).toBeNull();
+describe('with gusts of 60 km/h', () => {
+  async function renderWindySite() {
+    await renderSite({ overrideHour: () => ({ gustKmh: 60 }) });
+    await screen.findByRole('heading', { name: 'Don’t set out' });
+  }
+
+  it('flags the ridge wind as dangerous', async () => {
+    await renderWindySite();
+    expect(screen.getByLabelText('Ridge wind, 60 km/h, dangerous')).toBeVisible();
+  });
+
+  it('offers no return time at sunset', async () => {
+    await renderWindySite();
+    expect(screen.queryByText(/18:55/)).toBeNull();
+  });
+});
+
+it('opens on tomorrow from 22:00', async () => {
+  await renderSite({}, { now: getTestTime('22:00') });
+  expect(await screen.findByRole('radio', { name: 'Fri' })).toBeChecked();
+});
+
+it('keeps the selected date when midnight passes', async () => {
+  await renderSite({}, { initialUrl: `${SITE_URL}?date=2027-04-16`, now: getTestTime('23:59') });
+  await screen.findByRole('radio', { name: 'Fri', checked: true });
+  await advanceTime(MINUTE_MS);
+  expect(screen.getByRole('radio', { name: 'Today' })).toBeChecked();
 });
 
 it('says to go down once the return time has passed', async () => {

@@ -1,31 +1,25 @@
-import { FORECAST_DAY_COUNT } from '@copriti/core/forecast';
+import { getAdviceDate } from '@copriti/core/advice';
+import { listForecastDates } from '@copriti/core/forecast';
 import type { Place } from '@copriti/core/places';
-import { addDays, type CalendarDate, getRomeDate, listDates } from '@copriti/core/time';
+import type { CalendarDate } from '@copriti/core/time';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ChoiceRow } from '@/components/Choices';
+import { DayChoiceRow } from '@/components/DayChoiceRow';
 import { useNow } from '@/contexts/NowContext';
-import { useFormatters } from '@/contexts/useFormatters';
 import { SCREEN_PADDING, SPACING } from '@/theme';
 import { OutingContent } from './OutingContent';
 import { SiteFrame } from './SiteFrame';
 
-/** An `initialDate` that is not one of the forecast's dates selects today. */
+/** An `initialDate` that is not one of the forecast's dates selects today, or tomorrow from 22:00. */
 export function SiteScreen({ site, initialDate }: { site: Place; initialDate?: CalendarDate }): ReactNode {
-  const { formatDayName } = useFormatters();
-  const today = getRomeDate(useNow());
+  const now = useNow();
   const [selectedDate, setSelectedDate] = useState(initialDate);
-  const dates = listDates(today, addDays(today, FORECAST_DAY_COUNT - 1));
-  const date = dates.find((candidate) => candidate === selectedDate) ?? today;
+  const date = listForecastDates(now).find((candidate) => candidate === selectedDate) ?? getAdviceDate(now);
 
   return (
     <SiteFrame site={site}>
       <View style={styles.dates}>
-        <ChoiceRow
-          choices={dates.map((value) => ({ value, label: formatDayName(value, 'short') }))}
-          selectedValue={date}
-          onSelect={setSelectedDate}
-        />
+        <DayChoiceRow selectedDate={date} onSelect={setSelectedDate} />
       </View>
       <OutingContent site={site} date={date} />
     </SiteFrame>

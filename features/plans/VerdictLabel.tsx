@@ -9,27 +9,28 @@ import { type ColorName, SPACING } from '@/theme';
 
 const VERDICT_STYLES: Record<ActivityVerdict, { icon: IconName; color: ColorName }> = {
   good: { icon: 'check-circle', color: 'success' },
-  fair: { icon: 'circle-half-full', color: 'textSecondary' },
+  fair: { icon: 'circle-half-full', color: 'text' },
   no: { icon: 'close-circle-outline', color: 'danger' },
 };
 
-/** With large text, a list row has room for the icon only. */
-export function VerdictLabel({
-  verdict,
-  isInRow,
-}: {
+interface VerdictLabelProps {
   verdict: ActivityVerdict;
+  /** Replaces the verdict's name. */
+  label?: string;
+  /** With large text, a list row has room for the icon only. */
   isInRow?: boolean;
-}): ReactNode {
+}
+
+export function VerdictLabel({ verdict, label, isInRow }: VerdictLabelProps): ReactNode {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const { icon, color } = VERDICT_STYLES[verdict];
   return (
-    <View style={styles.label}>
+    <View style={styles.row}>
       <Icon name={icon} size={isLargeText ? 28 : 20} color={color} />
       {!(isInRow && isLargeText) && (
-        <Text variant={isInRow ? 'body' : 'title'} color={color}>
-          {t(`plans.verdicts.${verdict}`)}
+        <Text variant={isInRow ? 'body' : 'title'} color={color} style={styles.label}>
+          {label ?? t(`plans.verdicts.${verdict}`)}
         </Text>
       )}
     </View>
@@ -37,5 +38,6 @@ export function VerdictLabel({
 }
 
 const styles = StyleSheet.create({
-  label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  label: { flexShrink: 1 },
 });

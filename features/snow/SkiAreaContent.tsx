@@ -41,7 +41,7 @@ export function SkiAreaContent({ skiArea }: { skiArea: Place }): ReactNode {
     );
 
   const report = getSnowReport({ forecast, now, alerts });
-  const isBare = report.noSkiReason === 'noSnow';
+  const hasNoSnow = report.noSkiReason === 'noSnow';
   return (
     <ScrollContent isRefreshable>
       <StaleDataNotice query={forecastQuery} />
@@ -61,8 +61,8 @@ export function SkiAreaContent({ skiArea }: { skiArea: Place }): ReactNode {
         </View>
         <GrandmotherPortrait
           height={112}
-          clothingLevel={isBare ? undefined : WINTER_CLOTHING_LEVEL}
-          expression={report.bestDay || isBare ? 'happy' : 'worried'}
+          clothingLevel={hasNoSnow ? undefined : WINTER_CLOTHING_LEVEL}
+          expression={report.bestDay || hasNoSnow ? 'happy' : 'worried'}
         />
       </View>
       <Text variant="headline">{renderSnowSentence([report], now, settings)}</Text>

@@ -34,11 +34,11 @@ export function SkiAreaRow({ skiArea, query: { failure }, report }: SnowResult):
   const note = getNote();
   const distance = town && formatDistance(town, skiArea);
   const amounts = report ? formatAmounts(report) : [];
-  const spokenAmounts = amounts.map(({ key, value }) => `${value} ${t(`snow.${key}.short`)}`);
+  const amountLabels = amounts.map(({ key, value }) => `${value} ${t(`snow.${key}.short`)}`);
 
   return (
     <Touchable
-      aria-label={[skiArea.name, distance, ...spokenAmounts, report?.bestDay && t('snow.bestDay'), note]
+      aria-label={[skiArea.name, distance, ...amountLabels, report?.bestDay && t('snow.bestDay'), note]
         .filter(Boolean)
         .join(', ')}
       onPress={() => router.push(`/ski-area/${skiArea.id}`)}
