@@ -32,6 +32,12 @@ export function MapFailure({ title, message, onRetry }: MapFailureProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, paddingTop: SPACING.lg },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.lg,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
   texts: { flex: 1, alignItems: 'flex-start' },
 });

@@ -16,9 +16,9 @@ interface CapitalListSheetProps {
   onClose: () => void;
 }
 
-/** Every marker as a row, in alphabetical order: the way to the markers for a screen reader. */
+/** Every marker as a row, in alphabetical order, since a screen reader cannot reach those on the map. */
 export function CapitalListSheet({
-  weather: { capitals, date },
+  weather: { capitals, date, isToday },
   onSelect,
   onClose,
 }: CapitalListSheetProps): ReactNode {
@@ -27,9 +27,9 @@ export function CapitalListSheet({
   const sortedCapitals = [...capitals].sort((left, right) =>
     NAME_COLLATOR.compare(left.place.name, right.place.name),
   );
-  const title = date
-    ? t('map.italy.dayTitle', { day: formatDayName(date, 'long') })
-    : t('map.italy.nowTitle');
+  const title = isToday
+    ? t('map.italy.nowTitle')
+    : t('map.italy.dayTitle', { day: formatDayName(date, 'long') });
 
   return (
     <Sheet title={title} onClose={onClose}>

@@ -1,13 +1,11 @@
-import { FORECAST_DAY_COUNT } from '@copriti/core/forecast';
-import { addDays, getRomeDate, listDates } from '@copriti/core/time';
+import { isCacheOld } from '@copriti/core/forecast';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ChoiceRow } from '@/components/Choices';
+import { DayChoiceRow } from '@/components/DayChoiceRow';
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { StaleDataNotice } from '@/components/StaleDataNotice';
 import { useNow } from '@/contexts/NowContext';
-import { useFormatters } from '@/contexts/useFormatters';
 import { SPACING } from '@/theme';
 import { ForecastFooter } from '../../forecast/ForecastFooter';
 import { MapFailure } from '../MapFailure';
@@ -15,6 +13,7 @@ import type { ItalyWeather } from './useItalyWeather';
 
 function ItalyStatus({ weather: { query, capitals } }: { weather: ItalyWeather }): ReactNode {
   const { t } = useTranslation();
+  const now = useNow();
   if (query.entry && capitals.length > 0) {
     return (
       <>
@@ -23,11 +22,14 @@ function ItalyStatus({ weather: { query, capitals } }: { weather: ItalyWeather }
       </>
     );
   }
-  if (query.failure) {
+
+  // An old entry is being replaced. A recent one without the selected period is not, so it counts as an error.
+  const failure = query.failure ?? (query.entry && !isCacheOld(query.entry.fetchedAt, now) ? 'error' : null);
+  if (failure) {
     return (
       <MapFailure
-        title={t(`common.failure.${query.failure}.title`)}
-        message={t(`common.failure.${query.failure}.message`)}
+        title={t(`common.failure.${failure}.title`)}
+        message={t(`common.failure.${failure}.message`)}
         onRetry={query.refresh}
       />
     );
@@ -42,20 +44,12 @@ function ItalyStatus({ weather: { query, capitals } }: { weather: ItalyWeather }
 /** The choice of day, and the state of the forecast on the map. */
 export function ItalyPanel({ weather }: { weather: ItalyWeather }): ReactNode {
   const { t } = useTranslation();
-  const { formatDayName } = useFormatters();
-  const today = getRomeDate(useNow());
-  const dayChoices = listDates(addDays(today, 1), addDays(today, FORECAST_DAY_COUNT - 1)).map((date) => ({
-    value: date,
-    label: formatDayName(date, 'short'),
-  }));
-
   return (
     <View style={styles.panel}>
       {(weather.query.entry || !weather.query.failure) && (
-        <ChoiceRow
-          variant="body"
-          choices={[{ value: null, label: t('common.now') }, ...dayChoices]}
-          selectedValue={weather.date}
+        <DayChoiceRow
+          todayLabel={t('common.now')}
+          selectedDate={weather.date}
           onSelect={weather.selectDate}
         />
       )}

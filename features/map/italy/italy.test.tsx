@@ -68,6 +68,12 @@ it('shows the high of another day without a second request', async () => {
   expect(getSummaries).toHaveBeenCalledTimes(1);
 });
 
+it('shows an error for a day that the summaries lack', async () => {
+  await openItaly();
+  fireEvent.press(screen.getByRole('radio', { name: 'Wed' }));
+  expect(await screen.findByText('Forecast not available')).toBeVisible();
+});
+
 it('uses the units setting', async () => {
   const { getMarkers } = await openItaly({ settings: { units: 'imperial' } });
   expect(getMarkers()[0]?.temperature).toBe('50°');

@@ -13,9 +13,10 @@ import { type CapitalWeather, listCapitalWeather } from './capitalWeather';
 
 export interface ItalyWeather {
   query: CachedQuery<unknown>;
-  /** `null` is the current hour. */
-  date: CalendarDate | null;
-  selectDate: (date: CalendarDate | null) => void;
+  date: CalendarDate;
+  /** Today is shown at the current hour, and a later date with its high. */
+  isToday: boolean;
+  selectDate: (date: CalendarDate) => void;
   /** Most populous first. */
   capitals: CapitalWeather[];
   labels: MapLabels;
@@ -26,7 +27,8 @@ export function useItalyWeather(isActive: boolean): ItalyWeather {
   const { placeCatalog } = useServices();
   const { units } = useSettings();
   const now = useNow();
-  const [selectedDate, selectDate] = useState<CalendarDate | null>(null);
+  const today = getRomeDate(now);
+  const [selectedDate, selectDate] = useState(today);
   const { data: places } = useQuery({
     queryKey: ['provincialCapitals'],
     queryFn: () => placeCatalog.listProvincialCapitals(),
@@ -36,8 +38,8 @@ export function useItalyWeather(isActive: boolean): ItalyWeather {
     isEnabled: isActive && places !== undefined,
   });
 
-  const date = selectedDate !== null && selectedDate > getRomeDate(now) ? selectedDate : null;
-  const period = date ?? floorInstant(now, HOUR_MS);
+  const isToday = selectedDate <= today;
+  const period = isToday ? floorInstant(now, HOUR_MS) : selectedDate;
   const summaries = query.entry?.data;
   const capitals = useMemo(
     () => listCapitalWeather(places ?? [], summaries ?? [], period),
@@ -57,5 +59,5 @@ export function useItalyWeather(isActive: boolean): ItalyWeather {
     }),
     [capitals, units],
   );
-  return { query, date, selectDate, capitals, labels };
+  return { query, date: isToday ? today : selectedDate, isToday, selectDate, capitals, labels };
 }

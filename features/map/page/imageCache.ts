@@ -30,7 +30,7 @@ export function createImageCache(): ImageCache {
       const cachedImage = images.get(url);
       const hasFailed = cachedImage?.complete && cachedImage.naturalWidth === 0;
       const image = cachedImage && !hasFailed ? cachedImage : requestImage(url);
-      // `decode` also rejects for a sound image when memory is short, and painting then decodes it.
+      // `decode` also rejects for a valid image when memory is short, and painting then decodes it.
       await Promise.allSettled([image.decode()]);
       return image.naturalWidth > 0 ? image : null;
     },

@@ -6,6 +6,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useIsLargeText } from '@/contexts/useFontScale';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme';
 import { TimeSlider } from './TimeSlider';
 import type { Playback } from './usePlayback';
@@ -13,6 +14,7 @@ import type { Playback } from './usePlayback';
 export function PlaybackControls({ playback }: { playback: Playback }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { frame, presentTime, isPlaying } = playback;
 
   function formatOffset(minutes: number): string {
@@ -27,11 +29,12 @@ export function PlaybackControls({ playback }: { playback: Playback }): ReactNod
   const action = isPlaying ? 'pause' : 'play';
   return (
     <View>
-      <View aria-hidden style={styles.timeRow}>
+      <View aria-hidden style={!isLargeText && styles.timeRow}>
         <Text variant="headline" style={styles.digits}>
           {clockTime}
         </Text>
         <Text
+          variant={isLargeText ? 'caption' : 'body'}
           color="textSecondary"
           numberOfLines={1}
           adjustsFontSizeToFit

@@ -47,10 +47,14 @@ function adjustSlider(actionName: string, stepCount: number) {
 }
 
 describe('on opening', () => {
-  it('shows the present frame, and preloads the following ones first', async () => {
+  it('shows the present frame', async () => {
     const { getOverlay } = await openRadar();
     expect(getSlider()).toHaveAccessibilityValue({ text: '08:00, forecast · now' });
     expect(getOverlay()?.url).toBe('http://api.test/08:00.png');
+  });
+
+  it('preloads every frame, the following ones first', async () => {
+    const { getOverlay } = await openRadar();
     expect(getOverlay()?.preloadUrls[1]).toContain('08:05');
     expect(getOverlay()?.preloadUrls).toHaveLength(39);
   });
@@ -128,17 +132,22 @@ describe('playback', () => {
     expect(getOverlay()?.url).toContain('08:05');
   });
 
-  it('stops, with the polling, while another tab is open', async () => {
-    const { getFrames } = await openRadar();
+  it('is paused at the present after a visit to another tab', async () => {
+    await openRadar();
     await pressControl('button', 'Play');
     await pressControl('tab', 'Today');
     await advanceTime(5 * MINUTE_MS);
-    expect(getFrames).toHaveBeenCalledTimes(1);
-
     await pressControl('tab', 'Map');
     expect(screen.getByRole('button', { name: 'Play' })).toBeVisible();
     expect(getSlider()).toHaveAccessibilityValue({ text: '08:05, forecast · now' });
   });
+});
+
+it('stops polling while another tab is open', async () => {
+  const { getFrames } = await openRadar();
+  await pressControl('tab', 'Today');
+  await advanceTime(5 * MINUTE_MS);
+  expect(getFrames).toHaveBeenCalledTimes(1);
 });
 
 it('restores a page that restarted', async () => {
