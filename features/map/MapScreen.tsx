@@ -2,10 +2,10 @@ import { selectionAsync } from 'expo-haptics';
 import { useIsFocused, useRouter } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { ChoiceRow } from '@/components/Choices';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { IconButtonProps } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
+import { ViewSwitcher } from '@/components/ViewSwitcher';
 import { SCREEN_PADDING } from '@/theme';
 import { usePlace } from '../places/usePlace';
 import { useSelectedTown } from '../places/useUserTowns';
@@ -17,20 +17,20 @@ import { RadarPanel } from './radar/RadarPanel';
 import { useRadar } from './radar/useRadar';
 import { useTownLabels } from './useTownLabels';
 
-const MAP_MODES = ['radar', 'italy'] as const;
+const VIEWS = ['radar', 'italy'] as const;
 
 interface MapScreenProps {
-  mode: (typeof MAP_MODES)[number];
+  view: (typeof VIEWS)[number];
   /** The place that the radar opens on. When `null` or unknown, it is the selected town. */
   placeId: string | null;
 }
 
-/** Both modes share one `MapView`, so that switching does not restart its page. */
-export function MapScreen({ mode, placeId }: MapScreenProps): ReactNode {
+/** Both views share one `MapView`, so that switching does not restart its page. */
+export function MapScreen({ view, placeId }: MapScreenProps): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const isFocused = useIsFocused();
-  const isRadar = mode === 'radar';
+  const isRadar = view === 'radar';
   const selectedTown = useSelectedTown();
   const town = usePlace(placeId) ?? selectedTown ?? null;
   const townLabels = useTownLabels(town);
@@ -64,15 +64,12 @@ export function MapScreen({ mode, placeId }: MapScreenProps): ReactNode {
         onPress: () => setRecenterCount(recenterCount + 1),
       }}
     >
-      <View style={styles.padded}>
-        <ChoiceRow
-          choices={MAP_MODES.map((value) => ({ value, label: t(`map.${value}.title`) }))}
-          selectedValue={mode}
-          onSelect={(value) => router.setParams({ mode: value })}
-        />
-      </View>
+      <ViewSwitcher
+        views={VIEWS.map((value) => ({ value, label: t(`map.views.${value}`) }))}
+        selectedView={view}
+      />
       <MapView
-        accessibilityLabel={t(`map.${mode}.description`)}
+        accessibilityLabel={t(`map.${view}.description`)}
         center={isRadar ? town : null}
         recenterCount={recenterCount}
         labels={!isRadar && italy.capitals.length > 0 ? italy.labels : townLabels}
@@ -81,7 +78,11 @@ export function MapScreen({ mode, placeId }: MapScreenProps): ReactNode {
         onFrameLoad={radar.handleFrameLoad}
         onFrameError={radar.handleFrameError}
       />
-      <ScrollView alwaysBounceVertical={false} style={styles.panel} contentContainerStyle={styles.padded}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.panel}
+        contentContainerStyle={styles.panelContent}
+      >
         {isRadar ? <RadarPanel radar={radar} /> : <ItalyPanel weather={italy} />}
       </ScrollView>
       {isListOpen && (
@@ -92,6 +93,6 @@ export function MapScreen({ mode, placeId }: MapScreenProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  padded: { paddingHorizontal: SCREEN_PADDING },
   panel: { flexGrow: 0 },
+  panelContent: { paddingHorizontal: SCREEN_PADDING },
 });

@@ -4,7 +4,7 @@ import { useRouter } from 'expo-router';
 export function useOpenRadar(): (placeId: string) => void {
   const router = useRouter();
   return (placeId) => {
-    const href = { pathname: '/map', params: { mode: 'radar', placeId } } as const;
+    const href = { pathname: '/map', params: { view: 'radar', placeId } } as const;
     if (router.canDismiss()) router.dismissTo(href);
     else router.navigate(href);
   };

@@ -1,21 +1,18 @@
 import { useRouter } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ChoiceRow } from '@/components/Choices';
 import type { IconButtonProps } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
-import { SCREEN_PADDING } from '@/theme';
+import { ViewSwitcher } from '@/components/ViewSwitcher';
 import { SkiAreaChooser } from '../snow/SkiAreaChooser';
-import { SnowContent } from '../snow/SnowContent';
-import { SitesContent } from './SitesContent';
+import { SnowView } from '../snow/SnowView';
+import { SitesView } from './SitesView';
 
-const SECTIONS = ['sites', 'snow'] as const;
+const VIEWS = ['sites', 'snow'] as const;
 
-export function MountainScreen(): ReactNode {
+export function MountainScreen({ view }: { view: (typeof VIEWS)[number] }): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const [section, setSection] = useState<(typeof SECTIONS)[number]>('sites');
   const [isChooserOpen, setIsChooserOpen] = useState(false);
   const searchAction: IconButtonProps = {
     icon: 'magnify',
@@ -24,15 +21,12 @@ export function MountainScreen(): ReactNode {
   };
 
   return (
-    <Screen title={t('common.tabs.mountain')} trailingAction={section === 'snow' ? searchAction : undefined}>
-      <View style={styles.sections}>
-        <ChoiceRow
-          choices={SECTIONS.map((value) => ({ value, label: t(`mountain.sections.${value}`) }))}
-          selectedValue={section}
-          onSelect={setSection}
-        />
-      </View>
-      {section === 'sites' ? <SitesContent /> : <SnowContent onShowSites={() => setSection('sites')} />}
+    <Screen title={t('common.tabs.mountain')} trailingAction={view === 'snow' ? searchAction : undefined}>
+      <ViewSwitcher
+        views={VIEWS.map((value) => ({ value, label: t(`mountain.views.${value}`) }))}
+        selectedView={view}
+      />
+      {view === 'sites' ? <SitesView /> : <SnowView />}
       {isChooserOpen && (
         <SkiAreaChooser
           onSelect={(skiArea) => router.push(`/ski-area/${skiArea.id}`)}
@@ -42,7 +36,3 @@ export function MountainScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  sections: { paddingHorizontal: SCREEN_PADDING },
-});

@@ -1,11 +1,9 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ChoiceRow } from '@/components/Choices';
 import { Screen } from '@/components/Screen';
+import { ViewSwitcher } from '@/components/ViewSwitcher';
 import { useNow } from '@/contexts/NowContext';
-import { SCREEN_PADDING } from '@/theme';
 import { NoTownState } from '../places/NoTownState';
 import { useSelectedTown } from '../places/useUserTowns';
 import { SunnyTripView } from '../trips/SunnyTripView';
@@ -32,18 +30,11 @@ export function PlansScreen({ view }: { view: (typeof VIEWS)[number] }): ReactNo
         onPress: () => router.push('/saved-plans'),
       }}
     >
-      <View style={styles.views}>
-        <ChoiceRow
-          choices={VIEWS.map((value) => ({ value, label: t(`plans.views.${value}`) }))}
-          selectedValue={view}
-          onSelect={(value) => router.setParams({ view: value })}
-        />
-      </View>
+      <ViewSwitcher
+        views={VIEWS.map((value) => ({ value, label: t(`plans.views.${value}`) }))}
+        selectedView={view}
+      />
       {view === 'trip' ? <SunnyTripView /> : activitiesView}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  views: { paddingHorizontal: SCREEN_PADDING },
-});

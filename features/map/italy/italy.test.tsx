@@ -5,7 +5,7 @@ import type { TestDeviceOptions } from '@/test/createTestDevice';
 import { PLACE_IDS } from '@/test/placeIds';
 import { advanceTime, launchApp, renderApp } from '@/test/renderApp';
 
-const ITALY_URL = '/map?mode=italy';
+const ITALY_URL = '/map?view=italy';
 
 /** Clear and 10 °C at 08:00 on Thursday, then 1 °C more each hour. Friday has rain and a high of 21 °C. */
 const SUMMARY = {

@@ -62,7 +62,7 @@ describe('on opening', () => {
   it.each([
     { initialUrl: '/map', expectedName: 'Bologna' },
     { initialUrl: `/map?placeId=${PLACE_IDS.lecce}`, expectedName: 'Lecce' },
-    { initialUrl: '/map?placeId=unknown&mode=unknown', expectedName: 'Bologna' },
+    { initialUrl: '/map?placeId=unknown&view=unknown', expectedName: 'Bologna' },
   ])('centres $initialUrl on $expectedName', async ({ initialUrl, expectedName }) => {
     const { mapPage } = await openRadar({ initialUrl });
     expect(mapPage.getLastMessage('setView')?.center).toMatchObject({ name: expectedName });

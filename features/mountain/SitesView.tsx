@@ -10,7 +10,7 @@ import { OUTING_KINDS } from './outingKinds';
 
 const FILTERS = ['all', ...OUTING_KINDS] as const;
 
-export function SitesContent(): ReactNode {
+export function SitesView(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const [query, setQuery] = useState('');

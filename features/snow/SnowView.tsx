@@ -1,6 +1,7 @@
 import { findMinBy } from '@copriti/core/collections';
 import { renderSnowSentence } from '@copriti/core/snow';
 import { toEpochMs } from '@copriti/core/time';
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -26,8 +27,9 @@ import { useSnowReports } from './useSnowReports';
 const MAX_SAVED_COUNT = 3;
 const NEARBY_COUNT = 4;
 
-export function SnowContent({ onShowSites }: { onShowSites: () => void }): ReactNode {
+export function SnowView(): ReactNode {
   const { t } = useTranslation();
+  const router = useRouter();
   const settings = useSettings();
   const now = useNow();
   const sections = useSiteSections({ kinds: ['skiArea'], limit: NEARBY_COUNT }, MAX_SAVED_COUNT);
@@ -63,7 +65,7 @@ export function SnowContent({ onShowSites }: { onShowSites: () => void }): React
         <EmptyState
           title={t('snow.noSnow.title')}
           message={sentence}
-          action={{ label: t('snow.noSnow.action'), onPress: onShowSites }}
+          action={{ label: t('snow.noSnow.action'), onPress: () => router.setParams({ view: 'sites' }) }}
         />
         <ForecastFooter fetchedAt={oldestQuery.entry.fetchedAt} />
       </ScrollContent>
