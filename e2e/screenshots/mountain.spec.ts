@@ -10,12 +10,13 @@ test('mountain: sites', async ({ openApp, page }) => {
   await captureScreen(page, 'sites');
 
   await page.getByRole('searchbox').fill('sella');
+  await expect(page.getByText('Passo Sella', { exact: true })).toBeVisible();
   await captureScreen(page, 'sites-search');
   await page.getByRole('searchbox').fill('everest');
   await captureScreen(page, 'sites-no-results');
 
-  await page.getByRole('searchbox').fill('piz boe');
-  await page.getByRole('button', { name: /^Piz Bo/ }).click();
+  await page.getByRole('searchbox').fill('quintino sella');
+  await page.getByRole('button', { name: 'Rifugio Quintino Sella al Felik' }).click();
   await expect(page.getByLabel('Trail, Icy')).toBeVisible();
   await captureScreen(page, 'site-winter');
 });
@@ -51,4 +52,16 @@ test('mountain: offline with an ageing cache', async ({ openApp, page, context, 
     await expect(page.getByRole('heading', { name: heading })).toBeVisible();
     await captureScreen(page, `site-${name}`);
   }
+});
+
+test('mountain: loading, then an error', async ({ openApp, page }) => {
+  await page.route(/forecast(\?|\/summaries)/, () => {});
+  await openApp({ path: '/mountain', placeIds: [PLACE_IDS.trento] });
+  await page.getByRole('button', { name: /^Paganella/ }).click();
+  await captureScreen(page, 'site-loading');
+  await expect(page.getByRole('heading', { name: 'Forecast not available' })).toBeVisible();
+  await captureScreen(page, 'site-error');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await captureScreen(page, 'sites-error');
 });

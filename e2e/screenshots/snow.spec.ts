@@ -2,11 +2,10 @@ import { PLACE_IDS } from '@/test/placeIds';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
-const NEAR_TRENTO = { path: '/mountain', placeIds: [PLACE_IDS.trento] };
+const NEAR_TRENTO = { path: '/mountain?view=snow', placeIds: [PLACE_IDS.trento] };
 
 test('snow: winter', async ({ openApp, page }) => {
   await openApp({ scenario: 'fresh-snow', ...NEAR_TRENTO });
-  await page.getByRole('radio', { name: 'Snow' }).click();
   await expect(page.getByText('Saturday has fresh snow and sun')).toBeVisible();
   await captureScreen(page, 'snow');
   await captureScreen(page, 'snow-scrolled', { isScrolled: true });
@@ -21,14 +20,12 @@ test('snow: winter', async ({ openApp, page }) => {
 
 test('snow: summer, then offline with an old cache', async ({ openApp, page, context, server }) => {
   await openApp({ scenario: 'summer-heat', ...NEAR_TRENTO });
-  await page.getByRole('radio', { name: 'Snow' }).click();
   await expect(page.getByText('No snow for now')).toBeVisible();
   await captureScreen(page, 'snow-summer');
 
   await context.setOffline(true);
   await server.advanceClock(24 * 60);
   await page.reload();
-  await page.getByRole('radio', { name: 'Snow' }).click();
   await expect(page.getByText('This forecast is old')).toBeVisible();
   await captureScreen(page, 'snow-old');
 });
@@ -36,7 +33,7 @@ test('snow: summer, then offline with an old cache', async ({ openApp, page, con
 test('snow: loading, then offline', async ({ openApp, page, context }) => {
   await page.route('**/forecast?*', () => {});
   await openApp(NEAR_TRENTO);
-  await page.getByRole('radio', { name: 'Snow' }).click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'snow-loading');
 
   await context.setOffline(true);

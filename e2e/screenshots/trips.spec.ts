@@ -10,7 +10,7 @@ test('trips', async ({ openApp, page }) => {
 
   await page.getByRole('button', { name: 'When, ' }).click();
   await captureScreen(page, 'trip-dates');
-  await page.getByRole('radio', { name: 'Friday' }).click();
+  await page.getByRole('radio', { name: 'Tomorrow' }).click();
   await expect(page.getByText('It’s grey everywhere')).toBeVisible();
   await captureScreen(page, 'trip-grey');
 
@@ -21,6 +21,7 @@ test('trips', async ({ openApp, page }) => {
 
 test('trips: pass rides', async ({ openApp, page }) => {
   await openApp(TRIP_FROM_MILANO);
+  await expect(page.getByTestId('destination')).toHaveCount(10);
   await page.getByRole('button', { name: 'How, ' }).click();
   await captureScreen(page, 'trip-modes');
   await page.getByRole('radio', { name: 'Bike ride' }).click();
@@ -34,6 +35,16 @@ test('trips: pass rides', async ({ openApp, page }) => {
   await chooseTripStart(page, 'Barcellona Pozzo di Gotto');
   await expect(page.getByText('No passes nearby')).toBeVisible();
   await captureScreen(page, 'trip-no-passes');
+});
+
+test('trips: alerts', async ({ openApp, page }) => {
+  await openApp({ ...TRIP_FROM_MILANO, scenario: 'trip-alerts' });
+  await expect(page.getByText('Better not set off')).toBeVisible();
+  await captureScreen(page, 'trip-start-alert');
+
+  await chooseTripStart(page, 'Torino');
+  await expect(page.getByTestId('destination').getByText('Orange alert').first()).toBeVisible();
+  await captureScreen(page, 'trip-destination-alert');
 });
 
 test('trips: without fresh data', async ({ openApp, page, context, server }) => {

@@ -3,13 +3,12 @@ import type { Forecast } from '@copriti/core/forecast';
 import type { Place } from '@copriti/core/places';
 import { useNow } from '@/contexts/NowContext';
 import type { CachedQuery } from '@/contexts/useCachedQuery';
-import { type AlertCheckStatus, useAlertCheck } from '../alerts/useAlerts';
+import { useAlerts } from '../alerts/useAlerts';
 import { useForecast } from '../forecast/useForecast';
 import { useRainOutlook } from '../nowcast/useRainOutlook';
 
 interface ActivityConditionsQuery {
   forecastQuery: CachedQuery<Forecast>;
-  alertStatus: AlertCheckStatus;
   /** `null` without a forecast. */
   conditions: ActivityConditions | null;
 }
@@ -17,12 +16,8 @@ interface ActivityConditionsQuery {
 export function useActivityConditions(place: Place): ActivityConditionsQuery {
   const now = useNow();
   const forecastQuery = useForecast(place);
-  const { alerts, status: alertStatus } = useAlertCheck(place);
+  const alerts = useAlerts(place);
   const imminentRain = useRainOutlook(place)?.imminentRain;
   const { entry } = forecastQuery;
-  return {
-    forecastQuery,
-    alertStatus,
-    conditions: entry && { forecast: entry.data, now, alerts, imminentRain },
-  };
+  return { forecastQuery, conditions: entry && { forecast: entry.data, now, alerts, imminentRain } };
 }
