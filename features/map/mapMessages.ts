@@ -22,6 +22,8 @@ export type MapLabels =
 
 export interface RadarOverlay {
   bounds: Bounds;
+  /** Fills the map outside `bounds`. */
+  noCoverageColor: string;
   url: string;
   /** Loaded in this order once the image at `url` is on screen. */
   preloadUrls: string[];

@@ -14,7 +14,7 @@ export interface Plan extends DateRange {
   reminderAt: IsoInstant | null;
 }
 
-export type NewPlan = Omit<Plan, 'id' | 'reminderAt'>;
+type NewPlan = Omit<Plan, 'id' | 'reminderAt'>;
 
 export async function listPlans(database: SqlDatabase): Promise<Plan[]> {
   const rows = await database.getAllAsync<Omit<Plan, 'reminder'> & { reminder: number }>(

@@ -1,4 +1,3 @@
-import { NO_COVERAGE_COLOR } from '@copriti/core/radar';
 import { ImageOverlay, type Map as LeafletMap } from 'leaflet';
 import type { MessageFromPage, RadarOverlay } from '../mapMessages';
 import { createImageCache } from './imageCache';
@@ -14,10 +13,10 @@ export function addRadarLayer(map: LeafletMap, postToApp: (message: MessageFromP
   let requestedOverlay: RadarOverlay | null = null;
   let shownLayer: ImageOverlay | null = null;
 
-  function showImage(image: HTMLImageElement, { bounds }: RadarOverlay): void {
+  function showImage(image: HTMLImageElement, { bounds, noCoverageColor }: RadarOverlay): void {
     shownLayer?.remove();
     image.classList.remove('superseded');
-    image.style.outlineColor = NO_COVERAGE_COLOR;
+    image.style.outlineColor = noCoverageColor;
     // Leaflet accepts an image element in place of the URL, which its type declarations omit.
     shownLayer = new ImageOverlay(image as unknown as string, toLatLngBounds(bounds)).addTo(map);
   }

@@ -1,4 +1,5 @@
 import { findMinBy } from '@copriti/core/collections';
+import { NO_COVERAGE_COLOR } from '@copriti/core/radar';
 import { type EpochMs, toEpochMs } from '@copriti/core/time';
 import type { Services } from '@/services/Services';
 import { type ApiSchemas, getResponseData } from '@/services/api/apiClient';
@@ -37,5 +38,5 @@ export function findNearestFrame(frames: readonly RadarFrame[], time: EpochMs): 
 export function createOverlay({ bounds, frames }: RadarFrames, frame: RadarFrame): RadarOverlay {
   const index = frames.indexOf(frame);
   const preloadUrls = [...frames.slice(index), ...frames.slice(0, index)].map(({ url }) => url);
-  return { bounds, url: frame.url, preloadUrls };
+  return { bounds, noCoverageColor: NO_COVERAGE_COLOR, url: frame.url, preloadUrls };
 }
