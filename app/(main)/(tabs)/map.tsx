@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { MapScreen } from '@/features/map/MapScreen';
 
 export default function MapRoute(): ReactNode {
-  const { mode, placeId } = useLocalSearchParams();
+  const { view, placeId } = useLocalSearchParams();
   return (
     <MapScreen
-      mode={mode === 'italy' ? 'italy' : 'radar'}
+      view={view === 'italy' ? 'italy' : 'radar'}
       placeId={typeof placeId === 'string' ? placeId : null}
     />
   );

@@ -1,1 +1,8 @@
-export { MountainScreen as default } from '@/features/mountain/MountainScreen';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { MountainScreen } from '@/features/mountain/MountainScreen';
+
+export default function MountainRoute(): ReactNode {
+  const { view } = useLocalSearchParams();
+  return <MountainScreen view={view === 'snow' ? 'snow' : 'sites'} />;
+}
