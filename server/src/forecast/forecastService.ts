@@ -1,4 +1,5 @@
 import { type Forecast, FORECAST_DAY_COUNT, getHoursBetween } from '@copriti/core/forecast';
+import type { ForecastPoint } from '@copriti/core/places';
 import { addDays, type CalendarDate, getRomeDate, getRomeInstant, HOUR_MS } from '@copriti/core/time';
 import type { ServerContext } from '../feature';
 import { HttpError } from '../http/HttpError';
@@ -16,6 +17,8 @@ const PAST_HOUR_COUNT = 48;
 export interface ForecastService {
   /** Returns the same object until the data or the date changes. Throws an `HttpError` when there is no data. */
   getForecast: (lat: number, lon: number, elevationM: number, requester: Requester) => Promise<Forecast>;
+  /** The cached forecast of any age. Costs no quota. */
+  getCachedForecast: (point: ForecastPoint) => Promise<Forecast | undefined>;
 }
 
 function selectWeek(forecast: Forecast, today: CalendarDate): Forecast {
@@ -57,20 +60,26 @@ export function createForecastService(context: ServerContext, modelSource: Model
   });
   const selectedWeeks = new WeakMap<Forecast, Forecast>();
 
-  function getSelectedWeek(forecast: Forecast, today: CalendarDate): Forecast {
+  /** `undefined` when `forecast` has no day left. */
+  function getCurrentWeek(forecast: Forecast | undefined): Forecast | undefined {
+    if (!forecast) return undefined;
+    const today = getRomeDate(clock.getTime());
     const previousWeek = selectedWeeks.get(forecast);
-    const week = previousWeek?.days[0]?.date === today ? previousWeek : selectWeek(forecast, today);
+    if (previousWeek?.days[0]?.date === today) return previousWeek;
+
+    const week = selectWeek(forecast, today);
     selectedWeeks.set(forecast, week);
-    return week;
+    return week.days.length > 0 ? week : undefined;
   }
 
   return {
     async getForecast(lat, lon, elevationM, requester) {
       const [forecast] = await cache.getValues([{ lat, lon, elevationM }], requester);
-      const week = forecast && getSelectedWeek(forecast, getRomeDate(clock.getTime()));
-      if (!week?.days.length)
-        throw new HttpError(503, 'The forecast source is unavailable and the cache has expired');
+      const week = getCurrentWeek(forecast);
+      if (!week) throw new HttpError(503, 'The forecast source is unavailable and the cache has expired');
       return week;
     },
+
+    getCachedForecast: async (point) => getCurrentWeek(await cache.getCachedValue(point)),
   };
 }

@@ -4,8 +4,8 @@ export class HttpError extends Error {
   readonly status: number;
   readonly retryAfterMs: number | undefined;
 
-  constructor(status: number, message: string, options: ErrorOptions & { retryAfterMs?: number } = {}) {
-    super(message, options);
+  constructor(status: number, message: string, options: { retryAfterMs?: number } = {}) {
+    super(message);
     this.status = status;
     this.retryAfterMs = options.retryAfterMs;
   }

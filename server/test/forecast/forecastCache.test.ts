@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@copriti/core/time';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
+import { createForecastFeature } from '../../src/forecast/forecastFeature';
 import { startTestServer } from '../support/testServer';
 
 const BOLOGNA_PATH = '/forecast?lat=44.4938&lon=11.3388&elevationM=54';
@@ -56,15 +57,50 @@ it.each(['unavailable', 'rateLimited', 'truncate', 'stall'] as const)(
   },
 );
 
+it.each([
+  { cause: 'upstream is down', fault: 'unavailable', environment: {} },
+  { cause: 'the quota is low', fault: 'none', environment: { FORECAST_WEIGHT_PER_DAY: '11' } },
+] as const)('serves a stale forecast again without a query while $cause', async ({ fault, environment }) => {
+  const { client, clock, database, standIns } = await startTestServer({ environment });
+  await client.get(BOLOGNA_PATH);
+  clock.advanceTime(2 * HOUR_MS);
+  standIns.setFault('openMeteo', fault);
+  await client.get(BOLOGNA_PATH);
+  const selectFrom = vi.spyOn(database, 'selectFrom');
+  await client.get(BOLOGNA_PATH).expect(200);
+  expect(selectFrom).not.toHaveBeenCalled();
+});
+
+it('retries a failed refresh after a minute', async () => {
+  const { client, clock, standIns } = await startTestServer();
+  await client.get(BOLOGNA_PATH);
+  clock.advanceTime(2 * HOUR_MS);
+  standIns.setFault('openMeteo', 'unavailable');
+  await client.get(BOLOGNA_PATH);
+  standIns.setFault('openMeteo', 'none');
+  clock.advanceTime(MINUTE_MS);
+  expect(Date.parse((await client.get(BOLOGNA_PATH)).body.fetchedAt)).toBe(clock.getTime());
+});
+
+it("serves a user while the quota refuses a job's refresh of the same cell", async () => {
+  const { context } = await startTestServer({ environment: { FORECAST_WEIGHT_PER_DAY: '6' } });
+  const { getForecast } = createForecastFeature(context).forecastService;
+  const results = await Promise.allSettled([
+    getForecast(44.5, 11.34, 54, { kind: 'job' }),
+    getForecast(44.5, 11.34, 54, { kind: 'user', clientKey: 'client' }),
+  ]);
+  expect(results.map((result) => result.status)).toEqual(['rejected', 'fulfilled']);
+});
+
 it('answers 503 when upstream is down and nothing is cached', async () => {
   const { client } = await startTestServer({ scenario: { faults: { openMeteo: 'unavailable' } } });
   expect((await client.get(BOLOGNA_PATH)).status).toBe(503);
 });
 
-it('refetches a stored entry that does not match the schema', async () => {
+it.each(['{"hours":1}', '{"hours":['])('refetches a stored entry with the body %s', async (body) => {
   const { client, database, startReplica } = await startTestServer();
   await client.get(BOLOGNA_PATH);
-  await database.updateTable('forecastCache').set({ body: '{"hours":1}' }).execute();
+  await database.updateTable('forecastCache').set({ body }).execute();
   expect((await (await startReplica()).client.get(BOLOGNA_PATH)).body.days).toHaveLength(7);
 });
 

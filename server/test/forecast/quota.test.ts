@@ -2,6 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@copriti/core/time';
 import { expect, it } from 'vitest';
 import { SKY_VARIABLES } from '../../src/forecast/modelHours';
 import { createModelSource } from '../../src/forecast/quota/modelSource';
+import { createQuotaRepository } from '../../src/forecast/quota/quotaRepository';
 import { startTestServer } from '../support/testServer';
 
 function getForecastPath(elevationM: number) {
@@ -38,6 +39,14 @@ it.each([
   standIns.setFault('openMeteo', 'none');
   clock.advanceTime(seconds * SECOND_MS);
   expect((await client.get(getForecastPath(1))).status).toBe(status);
+});
+
+it('keeps a block when a concurrent request fails with a shorter one', async () => {
+  const { client, clock, database } = await startTestServer();
+  const { blockUntil } = createQuotaRepository(database);
+  await blockUntil(clock.getTime() + MINUTE_MS);
+  await blockUntil(clock.getTime());
+  expect((await client.get(getForecastPath(1))).status).toBe(503);
 });
 
 it('answers 429 to a client whose cache misses exceed its allowance', async () => {

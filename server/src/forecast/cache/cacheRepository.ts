@@ -13,6 +13,15 @@ export interface CacheRepository {
   getNewestFetchTime: () => Promise<EpochMs | null>;
 }
 
+/** A corrupt body counts as a cache miss, so the next refresh replaces it. */
+function parseBody(body: string): unknown {
+  try {
+    return JSON.parse(body);
+  } catch {
+    return undefined;
+  }
+}
+
 export function createCacheRepository(database: Kysely<Database>): CacheRepository {
   return {
     async readValues(cacheKeys) {
@@ -21,7 +30,7 @@ export function createCacheRepository(database: Kysely<Database>): CacheReposito
         .select(['cacheKey', 'body'])
         .where('cacheKey', 'in', cacheKeys)
         .execute();
-      return new Map(rows.map((row) => [row.cacheKey, JSON.parse(row.body)]));
+      return new Map(rows.map((row) => [row.cacheKey, parseBody(row.body)]));
     },
 
     async writeValues(values) {

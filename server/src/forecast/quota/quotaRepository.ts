@@ -1,6 +1,7 @@
 import { DAY_MS, type EpochMs, floorInstant, HOUR_MS, MINUTE_MS } from '@copriti/core/time';
 import type { Kysely } from 'kysely';
 import type { Database } from '../../database/Database';
+import { runTransaction } from '../../database/runTransaction';
 
 // Open-Meteo's windows are fixed and aligned to UTC.
 const WINDOW_DURATIONS_MS = { minute: MINUTE_MS, hour: HOUR_MS, day: DAY_MS };
@@ -12,6 +13,7 @@ export interface QuotaRepository {
   /** Adds `weight` to every window. Returns false, and adds nothing, if a limit or a block forbids it. */
   reserveWeight: (weight: number, limits: QuotaLimits, now: EpochMs) => Promise<boolean>;
   getSpentDayWeight: (now: EpochMs) => Promise<number>;
+  /** Never shortens a block. */
   blockUntil: (time: EpochMs) => Promise<void>;
 }
 
@@ -31,7 +33,7 @@ function isBlocked({ blockedUntil }: QuotaRow, now: EpochMs): boolean {
 export function createQuotaRepository(database: Kysely<Database>): QuotaRepository {
   return {
     reserveWeight: (weight, limits, now) =>
-      database.transaction().execute(async (transaction) => {
+      runTransaction(database, async (transaction) => {
         const storedRows = await transaction.selectFrom('forecastQuota').selectAll().forUpdate().execute();
         const rows = storedRows.map((row) => advanceWindow(row, now));
         if (rows.some((row) => isBlocked(row, now) || row.spentWeight + weight > limits[row.windowName]))
@@ -60,6 +62,7 @@ export function createQuotaRepository(database: Kysely<Database>): QuotaReposito
       await database
         .updateTable('forecastQuota')
         .set({ blockedUntil: new Date(time) })
+        .where((where) => where('blockedUntil', 'is', null).or('blockedUntil', '<', new Date(time)))
         .execute();
     },
   };

@@ -8,7 +8,10 @@ const UPCOMING_HOUR_COUNT = 4;
 
 export type UpcomingForecast = Pick<Forecast, 'fetchedAt' | 'hours'>;
 
-const outlineSchema = z.object({ fetchedAt: z.unknown(), hours: z.array(z.custom<{ time: string }>()) });
+const outlineSchema = z.object({
+  fetchedAt: z.unknown(),
+  hours: z.array(z.custom<{ time: string }>(Boolean)),
+});
 const upcomingForecastSchema = forecastSchema.pick({ fetchedAt: true, hours: true });
 
 /** Validates only the next hours of `cachedValue`, since one rain check can read thousands of forecasts. */
