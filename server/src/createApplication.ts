@@ -8,11 +8,8 @@ import { createHealthRouter } from './health/healthRoutes';
 import { createApp } from './http/createApp';
 import { createJobRunner, type JobRunner } from './jobs/jobRunner';
 import { createNotificationsFeature } from './notifications/notificationsFeature';
-import { createRainSoonFeature } from './notifications/rainSoon/rainSoonFeature';
 import { createRadarFeature } from './radar/radarFeature';
-import { createScheduledPushesFeature } from './scheduledPushes/scheduledPushesFeature';
 import { createRadarFramesFeature } from './radarFrames/radarFramesFeature';
-import { createSummariesFeature } from './summaries/summariesFeature';
 
 export interface Application {
   app: Express;
@@ -21,39 +18,19 @@ export interface Application {
   close: () => Promise<void>;
 }
 
+/** `runJobsOnce` follows this order, so the weather sources precede the features that read them. */
 function createFeatures(context: ServerContext): Feature[] {
-  const forecast = createForecastFeature(context);
-  const summaries = createSummariesFeature(context, forecast.modelSource);
-  const radar = createRadarFeature(context, forecast.forecastService);
-  const radarFrames = createRadarFramesFeature(context, radar.radarService);
-  const notifications = createNotificationsFeature(context);
-  const alerts = createAlertsFeature(context, notifications);
-  const rainSoon = createRainSoonFeature(
-    context,
-    notifications,
-    radar.radarService,
-    forecast.forecastService,
-  );
-  const scheduledPushes = createScheduledPushesFeature(
-    context,
-    notifications,
-    forecast.forecastService,
-    alerts.alertService,
-  );
-  const feedback = createFeedbackFeature(context);
-  const accuracy = createAccuracyFeature(context, forecast.modelSource);
-  // `runJobsOnce` follows this order: sources, then the features that enqueue pushes, then delivery.
+  const { forecastService, summaryCache, modelSource, ...forecast } = createForecastFeature(context);
+  const { radarService, ...radar } = createRadarFeature(context, forecastService);
+  const { alertService, ...alerts } = createAlertsFeature(context);
   return [
     forecast,
-    summaries,
     radar,
     alerts,
-    rainSoon,
-    scheduledPushes,
-    notifications,
-    feedback,
-    radarFrames,
-    accuracy,
+    createNotificationsFeature(context, { forecastService, summaryCache, radarService, alertService }),
+    createFeedbackFeature(context),
+    createRadarFramesFeature(context, radarService),
+    createAccuracyFeature(context, modelSource),
   ];
 }
 

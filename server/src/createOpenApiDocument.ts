@@ -3,11 +3,11 @@ import { accuracyPaths } from './accuracy/accuracyRoutes';
 import { alertPaths } from './alerts/alertRoutes';
 import { feedbackPaths } from './feedback/feedbackRoutes';
 import { forecastPaths } from './forecast/forecastRoutes';
+import { summaryPaths } from './forecast/summaries/summaryRoutes';
 import { healthPaths } from './health/healthRoutes';
 import { subscriptionPaths } from './notifications/subscriptions/subscriptionRoutes';
 import { nowcastPaths } from './radar/nowcastRoutes';
 import { radarFramePaths } from './radarFrames/frameRoutes';
-import { summaryPaths } from './summaries/summaryRoutes';
 
 export function createOpenApiDocument(): object {
   return createDocument({

@@ -1,11 +1,16 @@
 import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { promisify } from 'node:util';
-import { systemClock } from '@copriti/core/time';
+import { SECOND_MS, systemClock } from '@copriti/core/time';
+import pTimeout from 'p-timeout';
 import { Piscina } from 'piscina';
 import { parseConfig } from './config';
 import { createApplication } from './createApplication';
 import { createLogger } from './createLogger';
 import { createDatabase } from './database/createDatabase';
+
+/** Below the 10 seconds after which Docker kills a container. */
+const SHUTDOWN_TIMEOUT_MS = 8 * SECOND_MS;
 
 const config = parseConfig(process.env);
 const logger = createLogger(config.LOG_LEVEL);
@@ -24,15 +29,22 @@ const application = createApplication({
     }),
 });
 
-const server = application.app.listen(config.PORT);
+const server = createServer(application.app).listen(config.PORT, config.LISTEN_HOST);
+
+async function closeServer(): Promise<void> {
+  await Promise.all([promisify(server.close.bind(server))(), application.close()]);
+  await database.destroy();
+}
+
 await once(server, 'listening');
 application.jobRunner.startJobs();
-logger.info({ port: config.PORT }, 'server started');
+logger.info({ address: server.address() }, 'server started');
 
 await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
 logger.info('server stopping');
-await promisify(server.close.bind(server))();
-await application.close();
-await database.destroy();
+await pTimeout(closeServer(), {
+  milliseconds: SHUTDOWN_TIMEOUT_MS,
+  fallback: () => logger.warn('requests or jobs interrupted by the shutdown timeout'),
+});
 // Upstream requests that outlived their client hold no state worth waiting for.
 process.exit(0);

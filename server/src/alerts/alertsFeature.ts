@@ -1,24 +1,19 @@
 import { MINUTE_MS } from '@copriti/core/time';
 import type { Feature, ServerContext } from '../feature';
-import type { NotificationsFeature } from '../notifications/notificationsFeature';
 import { createAlertRouter } from './alertRoutes';
 import { type AlertService, createAlertService } from './alertService';
 import { createBulletinSource } from './bulletin/bulletinSource';
 import { parseWarnings } from './meteoalarm/parseWarnings';
 import { createPolledDocument } from './polledDocument';
-import { createAlertPushJob } from './push/alertPushJob';
 
 /** MeteoAlarm's terms require relaying a warning within 5 minutes on average, the app's refresh included. */
 const POLL_INTERVAL_MS = 3 * MINUTE_MS;
 
-export interface AlertsFeature extends Feature {
+interface AlertsFeature extends Feature {
   alertService: AlertService;
 }
 
-export function createAlertsFeature(
-  context: ServerContext,
-  notifications: NotificationsFeature,
-): AlertsFeature {
+export function createAlertsFeature(context: ServerContext): AlertsFeature {
   const { config, clock } = context;
   const bulletinSource = createBulletinSource(context, new URL(config.ALERT_BULLETIN_URL));
   const warningFeed = createPolledDocument(context, { name: 'meteoalarm', parseBody: parseWarnings });
@@ -35,7 +30,6 @@ export function createAlertsFeature(
     jobs: [
       { name: 'ingestBulletin', intervalMs: POLL_INTERVAL_MS, run: bulletinSource.refreshBulletin },
       { name: 'ingestMeteoalarm', intervalMs: POLL_INTERVAL_MS, run: refreshWarnings },
-      ...(config.PUSH_RELAY_URL ? [createAlertPushJob(context, notifications, alertService)] : []),
     ],
     getSourceTimes: () =>
       Promise.resolve({ bulletin: bulletinSource.getCheckedAt(), meteoalarm: warningFeed.getCheckedAt() }),

@@ -1,13 +1,17 @@
-import { CACHE_EXPIRED_AFTER_MS } from '@copriti/core/forecast';
+import { CACHE_EXPIRED_AFTER_MS, type ForecastSummary } from '@copriti/core/forecast';
 import { HOUR_MS } from '@copriti/core/time';
 import type { Feature, ServerContext } from '../feature';
 import { createCacheRepository } from './cache/cacheRepository';
+import type { CellCache } from './cache/cellCache';
 import { createForecastRouter } from './forecastRoutes';
 import { createForecastService, type ForecastService } from './forecastService';
 import { createModelSource, type ModelSource } from './quota/modelSource';
+import { createSummaryCache } from './summaries/summaryCache';
+import { createSummaryRouter } from './summaries/summaryRoutes';
 
-export interface ForecastFeature extends Feature {
+interface ForecastFeature extends Feature {
   forecastService: ForecastService;
+  summaryCache: CellCache<ForecastSummary>;
   modelSource: ModelSource;
 }
 
@@ -15,11 +19,13 @@ export function createForecastFeature(context: ServerContext): ForecastFeature {
   const cacheRepository = createCacheRepository(context.database);
   const modelSource = createModelSource(context);
   const forecastService = createForecastService(context, modelSource);
+  const summaryCache = createSummaryCache(context, modelSource);
 
   return {
     forecastService,
+    summaryCache,
     modelSource,
-    router: createForecastRouter(forecastService),
+    router: createForecastRouter(forecastService).use(createSummaryRouter(summaryCache)),
     jobs: [
       {
         name: 'pruneForecastCache',

@@ -3,16 +3,18 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Clock, EpochMs } from '@copriti/core/time';
 import type { Logger } from 'pino';
 
-/** Every replica runs every job, so a job must be safe to run concurrently and repeatedly. */
+/** Every replica runs every job, so a job must be safe to run concurrently, to repeat and to interrupt. */
 export interface Job {
   name: string;
   /** The pause between the end of one run and the start of the next. */
   intervalMs: number;
-  run: () => Promise<void>;
+  /** The pause before the first run. */
+  initialDelayMs?: number;
+  /** `stopSignal` aborts at shutdown. */
+  run: (stopSignal: AbortSignal) => Promise<void>;
 }
 
 export interface JobRunner {
-  /** Runs each job now and then at its interval. */
   startJobs: () => void;
   /** Resolves when the runs in progress have ended. */
   stopJobs: () => Promise<void>;
@@ -24,25 +26,30 @@ export interface JobRunner {
 export function createJobRunner(jobs: Job[], { clock, logger }: { clock: Clock; logger: Logger }): JobRunner {
   const lastSuccessTimes = new Map<string, EpochMs | null>(jobs.map((job) => [job.name, null]));
   const stopController = new AbortController();
+  const { signal } = stopController;
   // Each sleeping job holds one listener, and Node warns above 10.
-  setMaxListeners(jobs.length, stopController.signal);
+  setMaxListeners(jobs.length, signal);
   let loops: Promise<void>[] = [];
 
   async function runJob(job: Job): Promise<void> {
     try {
-      await job.run();
+      await job.run(signal);
       lastSuccessTimes.set(job.name, clock.getTime());
     } catch (error) {
       logger.error({ err: error, job: job.name }, 'job failed');
     }
   }
 
+  async function sleepUnlessStopped(durationMs: number): Promise<void> {
+    // The sleep rejects only when `signal` aborts.
+    await sleep(durationMs, undefined, { signal }).catch(() => {});
+  }
+
   async function repeatJob(job: Job): Promise<void> {
-    const { signal } = stopController;
+    if (job.initialDelayMs) await sleepUnlessStopped(job.initialDelayMs);
     while (!signal.aborted) {
       await runJob(job);
-      // The sleep rejects only when `signal` aborts, which ends the loop.
-      await sleep(job.intervalMs, undefined, { signal }).catch(() => {});
+      await sleepUnlessStopped(job.intervalMs);
     }
   }
 

@@ -1,29 +1,26 @@
 import { DAY_MS, MINUTE_MS } from '@copriti/core/time';
 import type { Feature, ServerContext } from '../feature';
 import type { Job } from '../jobs/jobRunner';
+import { createAlertPushJob } from './alerts/alertPushJob';
 import { createGorushSender } from './gorush/gorushSender';
 import { createDeliveryJob } from './outbox/deliveryJob';
-import { createOutbox, type Outbox } from './outbox/outbox';
-import {
-  createSubscriptionRepository,
-  type SubscriptionRepository,
-} from './subscriptions/subscriptionRepository';
+import { createOutbox } from './outbox/outbox';
+import type { WeatherServices } from './pushContext';
+import { createModelRainJob } from './rainSoon/modelRainJob';
+import { createRadarRainJob } from './rainSoon/radarRainJob';
+import { createScheduledPushJobs } from './scheduled/scheduledPushJobs';
+import { createSubscriptionRepository } from './subscriptions/subscriptionRepository';
 import { createSubscriptionRouter } from './subscriptions/subscriptionRoutes';
 
 /** The app renews its subscription at every launch, and FCM expires a token after this long without use. */
 const MAX_SUBSCRIPTION_AGE_MS = 270 * DAY_MS;
 
-export interface NotificationsFeature extends Feature {
-  subscriptionRepository: SubscriptionRepository;
-  outbox: Outbox;
-}
-
-/** Subscriptions and delivery. Other features decide what to send and add it to `outbox`. */
-export function createNotificationsFeature(context: ServerContext): NotificationsFeature {
+export function createNotificationsFeature(context: ServerContext, services: WeatherServices): Feature {
   const { config, database, clock, logger } = context;
   const subscriptionRepository = createSubscriptionRepository(database);
   const outbox = createOutbox(context);
-  const jobs: Job[] = [
+  const router = createSubscriptionRouter(context, subscriptionRepository);
+  const pruneJobs: Job[] = [
     { name: 'pruneOutbox', intervalMs: MINUTE_MS, run: outbox.releaseExpiredKeys },
     {
       name: 'pruneSubscriptions',
@@ -32,17 +29,22 @@ export function createNotificationsFeature(context: ServerContext): Notification
     },
   ];
 
-  if (config.PUSH_RELAY_URL) {
-    const sender = createGorushSender(config.PUSH_RELAY_URL, context);
-    jobs.push(createDeliveryJob(context, subscriptionRepository, sender));
-  } else {
+  if (!config.PUSH_RELAY_URL) {
     logger.warn('PUSH_RELAY_URL is not set: push notifications are off');
+    return { router, jobs: pruneJobs };
   }
 
+  const pushContext = { ...context, ...services, subscriptionRepository, outbox };
+  const sender = createGorushSender(config.PUSH_RELAY_URL, context);
   return {
-    subscriptionRepository,
-    outbox,
-    jobs,
-    router: createSubscriptionRouter(context, subscriptionRepository),
+    router,
+    jobs: [
+      createAlertPushJob(pushContext),
+      createRadarRainJob(pushContext),
+      createModelRainJob(pushContext),
+      ...createScheduledPushJobs(pushContext),
+      ...pruneJobs,
+      createDeliveryJob(context, subscriptionRepository, sender),
+    ],
   };
 }

@@ -42,4 +42,6 @@ interface PushOutboxTable extends PushText {
 export interface NotificationTables {
   subscriptions: SubscriptionTable;
   pushOutbox: PushOutboxTable;
+  /** What the pushes with `deduplicationKey` announce. One row serves every device that got the same alerts. */
+  alertPushContents: { deduplicationKey: string; alertKeys: JSONColumnType<string[]>; retainedUntil: Date };
 }

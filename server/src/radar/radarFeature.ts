@@ -6,7 +6,7 @@ import type { RadarFrame } from './extrapolation/types';
 import { createNowcastRouter } from './nowcastRoutes';
 import { createRadarService, type RadarService } from './radarService';
 
-export interface RadarFeature extends Feature {
+interface RadarFeature extends Feature {
   radarService: RadarService;
 }
 

@@ -3,6 +3,7 @@ import { expect, it, vi } from 'vitest';
 import { createQuotaRepository } from '../../src/forecast/quota/quotaRepository';
 import { createAccuracyFeature } from '../../src/accuracy/accuracyFeature';
 import { createModelSource, type ModelSource } from '../../src/forecast/quota/modelSource';
+import { runJob } from '../support/runJob';
 import { startTestServer } from '../support/testServer';
 
 async function startServer(accuracy = {}, startTime = '07:00') {
@@ -98,7 +99,7 @@ it('discards a forecast that arrives after midnight', async () => {
     clock.advanceTime(MINUTE_MS);
     return modelSource.fetchModelHours(request, requester);
   });
-  await createAccuracyFeature(context, { ...modelSource, fetchModelHours }).jobs?.[0]?.run();
+  await runJob(createAccuracyFeature(context, { ...modelSource, fetchModelHours }).jobs![0]!);
   expect(fetchModelHours).toHaveBeenCalledOnce();
   expect(await listNextDayForecasts()).toEqual([]);
 });

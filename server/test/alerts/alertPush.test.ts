@@ -1,7 +1,10 @@
 import { HOUR_MS, MINUTE_MS } from '@copriti/core/time';
 import { describe, expect, it, vi } from 'vitest';
 import { createAlertsFeature } from '../../src/alerts/alertsFeature';
-import { createNotificationsFeature } from '../../src/notifications/notificationsFeature';
+import { createAlertPushJob } from '../../src/notifications/alerts/alertPushJob';
+import { createOutbox } from '../../src/notifications/outbox/outbox';
+import { createSubscriptionRepository } from '../../src/notifications/subscriptions/subscriptionRepository';
+import { runJob } from '../support/runJob';
 import { BOLOGNA } from '../support/subscriptionFactory';
 import { ORANGE_STORM, startAlertServer, YELLOW_WIND } from './alertServer';
 
@@ -164,10 +167,16 @@ it.each([
 it('resolves a shared place once, and not again while nothing changes', async () => {
   const { clock, context, putSubscription } = await startAlertServer({ bulletin: [ORANGE_STORM] });
   for (const pushToken of ['token-1', 'token-2']) await putSubscription({ pushToken });
-  const { alertService, jobs = [] } = createAlertsFeature(context, createNotificationsFeature(context));
+  const { alertService, jobs = [] } = createAlertsFeature(context);
+  const pushJob = createAlertPushJob({
+    ...context,
+    alertService,
+    subscriptionRepository: createSubscriptionRepository(context.database),
+    outbox: createOutbox(context),
+  });
   const resolveArea = vi.spyOn(alertService, 'resolveArea');
 
   clock.advanceTime(MINUTE_MS);
-  for (const job of [...jobs, ...jobs]) await job.run();
+  for (const job of [...jobs, pushJob, pushJob]) await runJob(job);
   expect(resolveArea).toHaveBeenCalledOnce();
 });

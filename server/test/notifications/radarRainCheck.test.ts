@@ -3,6 +3,7 @@ import { BOLOGNA } from '../support/subscriptionFactory';
 import { type RatePeriod, startRainServer } from './rainServer';
 
 const RAIN: RatePeriod = ['08:20', '09:20', 3];
+const FROST = { scenario: { forecast: { days: [{ minC: -5, maxC: -1 }] } } };
 
 async function listPushesAt(clockTime: string, periods: RatePeriod[], subscription = {}) {
   const { putSubscription, runJobsAt, listPushes } = await startRainServer(periods);
@@ -64,17 +65,47 @@ it('expires the push when the rain is due', async () => {
 });
 
 it('says snow when the cached forecast is below freezing', async () => {
-  const scenario = { forecast: { days: [{ minC: -5, maxC: -1 }] } };
-  const { client, putSubscription, runJobsAt, listPushes } = await startRainServer([RAIN], { scenario });
+  const { client, putSubscription, runJobsAt, listPushes } = await startRainServer([RAIN], FROST);
   await client.get('/forecast').query(BOLOGNA);
   await putSubscription();
   await runJobsAt('08:00');
   expect(listPushes()).toMatchObject([{ title: 'Neve a Bologna tra 20 minuti' }]);
 });
 
-it('requests no forecast', async () => {
-  const { putSubscription, runJobsAt, standIns } = await startRainServer([RAIN]);
+it('says snow from a summary when no forecast is cached', async () => {
+  const { putSubscription, runJobsAt, listPushes } = await startRainServer([RAIN], FROST);
   await putSubscription();
   await runJobsAt('08:00');
-  expect(standIns.listRequestUrls('openMeteo')).toEqual([]);
+  expect(listPushes()).toMatchObject([{ title: 'Neve a Bologna tra 20 minuti' }]);
 });
+
+it('spends no quota on a place with a cached forecast', async () => {
+  const { client, putSubscription, runJobsAt, standIns } = await startRainServer([RAIN]);
+  await client.get('/forecast').query(BOLOGNA);
+  await putSubscription();
+  await runJobsAt('08:00');
+  expect(standIns.listRequestUrls('openMeteo')).toHaveLength(1);
+});
+
+it.each(['unavailable', 'stall'] as const)(
+  'sends the push during the forecast fault %s',
+  async (openMeteo) => {
+    const scenario = { faults: { openMeteo } };
+    const { putSubscription, runJobsAt, listPushes } = await startRainServer([RAIN], { scenario });
+    await putSubscription();
+    await runJobsAt('08:00');
+    expect(listPushes()).toHaveLength(1);
+  },
+);
+
+it.each(['{"hours":[', '{"fetchedAt":1,"hours":[null]}'])(
+  'sends the push despite the cache row %s',
+  async (body) => {
+    const { client, database, putSubscription, runJobsAt, listPushes } = await startRainServer([RAIN]);
+    await client.get('/forecast').query(BOLOGNA);
+    await database.updateTable('forecastCache').set({ body }).execute();
+    await putSubscription();
+    await runJobsAt('08:00');
+    expect(listPushes()).toHaveLength(1);
+  },
+);

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { runJob } from '../support/runJob';
 import { BOLOGNA } from '../support/subscriptionFactory';
 import { startRainServer } from './rainServer';
 
@@ -75,7 +76,7 @@ it('sends no second push after a restart', async () => {
 it('sends a push that was enqueued before a restart', async () => {
   const { jobs, setTime, createReplica, listPushes } = await startSubscribedServer();
   setTime('10:00');
-  await jobs.find((job) => job.name === 'checkRadarRain')?.run();
+  await runJob(jobs.find((job) => job.name === 'checkRadarRain')!);
   await createReplica().runJobsAt('10:01');
   expect(listPushes()).toMatchObject([{ title: 'Pioggia a Bologna tra 20 minuti' }]);
 });

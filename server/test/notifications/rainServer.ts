@@ -1,10 +1,11 @@
 import { NOWCAST_STEP_MS } from '@copriti/core/nowcast';
 import { floorInstant, getRomeClockTime, getRomeDate, getRomeInstant, MINUTE_MS } from '@copriti/core/time';
+import { createAlertsFeature } from '../../src/alerts/alertsFeature';
 import { createForecastFeature } from '../../src/forecast/forecastFeature';
 import { createNotificationsFeature } from '../../src/notifications/notificationsFeature';
-import { createRainSoonFeature } from '../../src/notifications/rainSoon/rainSoonFeature';
 import type { Subscription } from '../../src/notifications/subscriptions/subscriptionSchema';
 import { RADAR_GRID } from '../../src/radar/radarGrid';
+import { runJob } from '../support/runJob';
 import { createSubscription } from '../support/subscriptionFactory';
 import { startTestServer } from '../support/testServer';
 
@@ -47,15 +48,15 @@ export async function startRainServer(
   }
 
   function createReplica() {
-    const notifications = createNotificationsFeature(context);
-    const { forecastService } = createForecastFeature(context);
-    const rainSoon = createRainSoonFeature(context, notifications, radarService, forecastService);
-    const jobs = [rainSoon, notifications].flatMap((feature) => feature.jobs ?? []);
+    const { forecastService, summaryCache } = createForecastFeature(context);
+    const { alertService } = createAlertsFeature(context);
+    const services = { forecastService, summaryCache, radarService, alertService };
+    const { jobs = [] } = createNotificationsFeature(context, services);
     return {
       jobs,
       async runJobsAt(clockTime: string) {
         setTime(clockTime);
-        for (const job of jobs) await job.run();
+        for (const job of jobs) await runJob(job);
       },
     };
   }

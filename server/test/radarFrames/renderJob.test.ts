@@ -5,6 +5,7 @@ import { expect, it, vi } from 'vitest';
 import type { RadarSnapshot } from '../../src/radar/radarService';
 import { createFrameRepository } from '../../src/radarFrames/frameRepository';
 import { createRenderJob } from '../../src/radarFrames/renderJob';
+import { runJob } from '../support/runJob';
 import { startTestServer } from '../support/testServer';
 
 /** Observations at `clockTimes` and two forecast frames. */
@@ -25,7 +26,7 @@ async function createFixture() {
     renderImage,
     /** Each call stands for another replica. */
     runJob: (...clockTimes: ClockTime[]) =>
-      createRenderJob({ getSnapshot: () => createSnapshot(clockTimes) }, repository, renderImage).run(),
+      runJob(createRenderJob({ getSnapshot: () => createSnapshot(clockTimes) }, repository, renderImage)),
     listFrames: async () => repository.listFrames((await repository.getNewestObservationTime())!),
   };
 }

@@ -1,7 +1,9 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@copriti/core/time';
+import { sql } from 'kysely';
 import { expect, it } from 'vitest';
+import { readScenario } from '../../dev/scenario';
 import type { Subscription } from '../../src/notifications/subscriptions/subscriptionSchema';
-import { createSubscription } from '../support/subscriptionFactory';
+import { BOLOGNA, createSubscription } from '../support/subscriptionFactory';
 import { startTestServer } from '../support/testServer';
 
 async function startWithSubscriber(startTime: string, overrides: Partial<Subscription> = {}) {
@@ -97,4 +99,19 @@ it('sends no tip from a forecast that is a day old', async () => {
   await runJobsAfter(0);
   standIns.setFault('openMeteo', 'unavailable');
   expect(await runJobsAfter(DAY_MS)).toHaveLength(1);
+});
+
+it('leads the tip with an orange alert', async () => {
+  const scenario = { ...readScenario('orange-alert'), startTime: '07:00' };
+  const { client, runJobs, standIns } = await startTestServer({ scenario });
+  await client.put('/subscription').send(createSubscription({ rainSoon: false, morningTip: true }));
+  await runJobs();
+  expect(standIns.listPushes()).toMatchObject([{ body: expect.stringMatching(/^[^.!]*allerta arancione/i) }]);
+});
+
+it('sends the other tips when the text for one place cannot be rendered', async () => {
+  const { database, putSubscription, runJobsAfter } = await startWithSubscriber('07:00');
+  await sql`UPDATE subscriptions SET language = 'xx'`.execute(database);
+  await putSubscription({ pushToken: 'token-2', primaryPlace: { ...BOLOGNA, name: 'Casa' } });
+  expect(await runJobsAfter(0)).toMatchObject([{ token: 'token-2' }]);
 });

@@ -1,6 +1,6 @@
 import { addDays, getRomeInstant, toIsoInstant } from '@copriti/core/time';
 import { expect, it } from 'vitest';
-import { listOccurrences } from '../../src/scheduledPushes/occurrences';
+import { listOccurrences } from '../../src/notifications/scheduled/occurrences';
 
 function getDaysRange(date: string, dayCount: number) {
   return { start: getRomeInstant(date, '00:00'), end: getRomeInstant(addDays(date, dayCount), '00:00') };

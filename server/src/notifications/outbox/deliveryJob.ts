@@ -43,10 +43,16 @@ export function createDeliveryJob(
     return sentIds.length + invalidTokens.length;
   }
 
-  /** Ends when nothing is due or a whole batch fails, so that a failing relay gets one batch per run. */
-  async function deliverPushes(): Promise<void> {
-    if ((await deliverBatch()) > 0) await deliverPushes();
+  /** Also ends when a whole batch fails, so that a failing relay gets one batch per run. */
+  async function deliverPushes(stopSignal: AbortSignal): Promise<void> {
+    while (!stopSignal.aborted) {
+      if ((await deliverBatch()) === 0) return;
+    }
   }
 
-  return { name: 'deliverPushes', intervalMs: POLL_INTERVAL_MS, run: () => runExclusively(deliverPushes) };
+  return {
+    name: 'deliverPushes',
+    intervalMs: POLL_INTERVAL_MS,
+    run: (stopSignal) => runExclusively(deliverPushes, stopSignal),
+  };
 }

@@ -1,12 +1,12 @@
-import { type Expression, type ExpressionBuilder, sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import pLimit from 'p-limit';
-import type { Database } from '../../database/Database';
-import type { ServerContext } from '../../feature';
 import { createCacheRepository } from '../../forecast/cache/cacheRepository';
 import { type Cell, getCell } from '../../forecast/cache/cell';
 import { FORECAST_KEY_PREFIX } from '../../forecast/forecastService';
+import { isKeyAvailable } from '../outbox/isKeyAvailable';
+import type { PushContext } from '../pushContext';
 import { splitIntoBatches } from '../splitIntoBatches';
-import type { Subscriber, SubscriptionRepository } from '../subscriptions/subscriptionRepository';
+import type { Subscriber } from '../subscriptions/subscriptionRepository';
 import { parseUpcomingForecast, type UpcomingForecast } from './upcomingForecast';
 
 /** Followed by the place's id. The cooldown lasts while the outbox holds the key. */
@@ -25,7 +25,7 @@ export interface CandidateGroup {
   subscribers: Subscriber[];
 }
 
-export interface CandidateRepository {
+interface CandidateRepository {
   /** Each pixel that has a subscription with rain soon on. */
   listPixelIndices: () => Promise<number[]>;
   /** Pages through the subscribers in `pixelIndices` that have rain soon on and are not in a cooldown. */
@@ -35,19 +35,11 @@ export interface CandidateRepository {
   ) => Promise<void>;
 }
 
-function isOutOfCooldown(where: ExpressionBuilder<Database, 'subscriptions'>): Expression<SqlBool> {
-  const rainPushes = where
-    .selectFrom('pushOutbox')
-    .select('pushOutbox.id')
-    .whereRef('subscriptionId', '=', 'subscriptions.id')
-    .where('deduplicationKey', '=', sql<string>`CONCAT(${RAIN_KEY_PREFIX}, primary_place_id)`);
-  return where.not(where.exists(rainPushes));
-}
-
-export function createCandidateRepository(
-  { database, clock }: Pick<ServerContext, 'database' | 'clock'>,
-  subscriptionRepository: SubscriptionRepository,
-): CandidateRepository {
+export function createCandidateRepository({
+  database,
+  clock,
+  subscriptionRepository,
+}: PushContext): CandidateRepository {
   const cacheRepository = createCacheRepository(database);
 
   async function groupSubscribers(subscribers: Subscriber[]): Promise<CandidateGroup[]> {
@@ -84,7 +76,7 @@ export function createCandidateRepository(
           where.and([
             where('rainSoon', '=', true),
             where('radarPixelIndex', 'in', batch),
-            isOutOfCooldown(where),
+            isKeyAvailable(where, sql`CONCAT(${RAIN_KEY_PREFIX}, primary_place_id)`),
           ]),
         );
         for await (const subscribers of pages) await processPage(await groupSubscribers(subscribers));

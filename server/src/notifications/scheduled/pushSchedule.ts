@@ -1,8 +1,8 @@
+import type { AlertPeriod } from '@copriti/core/alerts';
 import type { Forecast } from '@copriti/core/forecast';
 import type { Locale } from '@copriti/core/locale';
 import type { PushData, PushText, SubscribedPlace } from '@copriti/core/notifications';
 import type { CalendarDate, ClockTime, EpochMs } from '@copriti/core/time';
-import type { AlertPeriod } from '@copriti/core/alerts';
 
 export interface ScheduledPushInput {
   place: SubscribedPlace;

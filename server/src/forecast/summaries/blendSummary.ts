@@ -1,9 +1,9 @@
 import type { ForecastSummary } from '@copriti/core/forecast';
 import type { Coordinates } from '@copriti/core/places';
 import { type EpochMs, floorInstant, getRomeDate, HOUR_MS, toIsoInstant } from '@copriti/core/time';
-import { blendSkyHours } from '../forecast/blend/blendHours';
-import { getDaytimeCloudPct, splitIntoDays, summarizeDay } from '../forecast/blend/summarizeDay';
-import type { ModelHour } from '../forecast/modelHours';
+import { blendSkyHours } from '../blend/blendHours';
+import { getDaytimeCloudPct, splitIntoDays, summarizeDay } from '../blend/summarizeDay';
+import type { ModelHour } from '../modelHours';
 
 const SUMMARY_HOUR_COUNT = 24;
 

@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
 import { type Alert, ALERT_LEVELS, ALERT_SOURCES, type AlertGroup, getLevelRank } from '@copriti/core/alerts';
 import { DAY_MS, type EpochMs, toEpochMs } from '@copriti/core/time';
-import type { AlertArea } from '../alertArea';
-import { listAlertDates } from '../alertDates';
+import type { AlertArea } from '../../alerts/alertArea';
+import { listAlertDates } from '../../alerts/alertDates';
 
 /** The content of one push, before it is worded for a device. */
 export interface Announcement {

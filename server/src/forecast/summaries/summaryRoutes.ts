@@ -3,10 +3,10 @@ import compression from 'compression';
 import { json, Router } from 'express';
 import { z } from 'zod';
 import type { ZodOpenApiPathsObject } from 'zod-openapi';
-import type { CellCache } from '../forecast/cache/cellCache';
-import { parseInput } from '../http/parseInput';
-import { getClientKey } from '../http/rateLimit';
-import { describeJson, describeProblem, forecastPointSchema } from '../http/schemas';
+import type { CellCache } from '../cache/cellCache';
+import { parseInput } from '../../http/parseInput';
+import { getClientKey } from '../../http/rateLimit';
+import { describeJson, describeProblem, forecastPointSchema } from '../../http/schemas';
 import { summarySchema } from './summarySchema';
 
 const requestSchema = z.object({ points: z.array(forecastPointSchema).min(1).max(MAX_SUMMARY_POINT_COUNT) });

@@ -1,6 +1,6 @@
 import type { ForecastSummary } from '@copriti/core/forecast';
 import { z } from 'zod';
-import { daySchema, hourSchema } from '../forecast/forecastSchema';
+import { daySchema, hourSchema } from '../forecastSchema';
 
 const summaryHourSchema = hourSchema.pick({ time: true, tempC: true, weatherCode: true, isDay: true });
 const summaryDaySchema = daySchema

@@ -1,7 +1,7 @@
 import { groupBy } from '@copriti/core/collections';
 import { DAY_MS, HOUR_MS } from '@copriti/core/time';
-import type { Push } from '../notifications/outbox/outbox';
-import type { PushSchedule, ScheduledPushInput } from './pushSchedule';
+import type { Push } from '../outbox/outbox';
+import type { ScheduledPushInput } from './pushSchedule';
 import { getDeduplicationKey, type RecipientGroup } from './recipientRepository';
 
 export const MAX_SEND_DELAY_MS = HOUR_MS;
@@ -11,11 +11,8 @@ const MAX_DELIVERY_DELAY_MS = 3 * HOUR_MS;
 const DEDUPLICATION_MS = 2 * DAY_MS;
 
 /** Renders the text once for each locale in `group`. */
-export function buildScheduledPushes(
-  schedule: PushSchedule,
-  group: RecipientGroup,
-  input: ScheduledPushInput,
-): Push[] {
+export function buildScheduledPushes(group: RecipientGroup, input: ScheduledPushInput): Push[] {
+  const { schedule } = group;
   const localeGroups = groupBy(
     group.subscribers,
     ({ language, dialectCode, units }) => `${language}:${dialectCode}:${units}`,

@@ -1,11 +1,11 @@
 import type { ForecastSummary } from '@copriti/core/forecast';
 import { HOUR_MS } from '@copriti/core/time';
-import type { ServerContext } from '../feature';
-import type { Cell } from '../forecast/cache/cell';
-import { type CellCache, createCellCache } from '../forecast/cache/cellCache';
-import { SKY_VARIABLES } from '../forecast/modelHours';
-import type { ModelSource } from '../forecast/quota/modelSource';
-import type { Requester } from '../forecast/quota/requester';
+import type { ServerContext } from '../../feature';
+import type { Cell } from '../cache/cell';
+import { type CellCache, createCellCache } from '../cache/cellCache';
+import { SKY_VARIABLES } from '../modelHours';
+import type { ModelSource } from '../quota/modelSource';
+import type { Requester } from '../quota/requester';
 import { blendSummary } from './blendSummary';
 import { summarySchema } from './summarySchema';
 

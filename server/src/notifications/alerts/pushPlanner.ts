@@ -1,8 +1,8 @@
 import { type Alert, getAlertLocation } from '@copriti/core/alerts';
 import type { SubscribedPlace } from '@copriti/core/notifications';
 import type { EpochMs } from '@copriti/core/time';
-import type { AlertArea } from '../alertArea';
-import type { AlertService } from '../alertService';
+import type { AlertArea } from '../../alerts/alertArea';
+import type { AlertService } from '../../alerts/alertService';
 import type { PastAnnouncement } from './announcementRepository';
 import { type Announcement, listAnnouncements } from './announcements';
 

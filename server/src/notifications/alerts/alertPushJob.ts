@@ -1,13 +1,11 @@
 import { renderAlertPush } from '@copriti/core/alerts';
 import { type EpochMs, SECOND_MS } from '@copriti/core/time';
 import pLimit from 'p-limit';
-import type { ServerContext } from '../../feature';
 import type { Job } from '../../jobs/jobRunner';
-import type { NotificationsFeature } from '../../notifications/notificationsFeature';
-import type { Push } from '../../notifications/outbox/outbox';
-import { splitIntoBatches } from '../../notifications/splitIntoBatches';
-import type { Subscriber } from '../../notifications/subscriptions/subscriptionRepository';
-import type { AlertService } from '../alertService';
+import type { Push } from '../outbox/outbox';
+import type { PushContext } from '../pushContext';
+import { splitIntoBatches } from '../splitIntoBatches';
+import type { Subscriber } from '../subscriptions/subscriptionRepository';
 import { createAnnouncementRepository } from './announcementRepository';
 import type { Announcement } from './announcements';
 import { createPushPlanner, type PushPlanner } from './pushPlanner';
@@ -36,10 +34,9 @@ function buildPush(subscriber: Subscriber, announcement: Announcement, now: Epoc
 
 /** Reads every subscription after the alerts change, and otherwise only those that changed themselves. */
 export function createAlertPushJob(
-  { database, clock }: Pick<ServerContext, 'database' | 'clock'>,
-  { subscriptionRepository, outbox }: NotificationsFeature,
-  alertService: AlertService,
+  context: Pick<PushContext, 'database' | 'clock' | 'alertService' | 'subscriptionRepository' | 'outbox'>,
 ): Job {
+  const { database, clock, alertService, subscriptionRepository, outbox } = context;
   const announcementRepository = createAnnouncementRepository(database);
   let lastCheck: { revision: string; startTime: EpochMs } | undefined;
 
