@@ -36,11 +36,12 @@ async function closeServer(): Promise<void> {
   await database.destroy();
 }
 
+const stopRequest = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
 await once(server, 'listening');
 application.jobRunner.startJobs();
 logger.info({ address: server.address() }, 'server started');
 
-await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+await stopRequest;
 logger.info('server stopping');
 await pTimeout(closeServer(), {
   milliseconds: SHUTDOWN_TIMEOUT_MS,

@@ -12,6 +12,8 @@ export interface AccuracyRepository {
   listObservations: (fromDate: CalendarDate, toDate: CalendarDate) => Promise<DayObservation[]>;
   /** Ignores days with too few reports. */
   getNewestObservationDate: () => Promise<CalendarDate | undefined>;
+  /** Deletes the forecasts, observations and tasks of earlier dates. */
+  deleteRowsBefore: (date: CalendarDate) => Promise<void>;
 }
 
 export function createAccuracyRepository(database: Kysely<Database>): AccuracyRepository {
@@ -59,6 +61,14 @@ export function createAccuracyRepository(database: Kysely<Database>): AccuracyRe
         .limit(1)
         .executeTakeFirst();
       return row?.date;
+    },
+
+    async deleteRowsBefore(date) {
+      for (const table of ['accuracyForecasts', 'accuracyObservations', 'accuracyTasks'] as const) {
+        await runTransaction(database, (transaction) =>
+          transaction.deleteFrom(table).where('date', '<', date).execute(),
+        );
+      }
     },
   };
 }

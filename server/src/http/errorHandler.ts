@@ -17,11 +17,11 @@ function toHttpError(error: unknown): HttpError {
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
-  return (error: unknown, request, response, next) => {
+  return (error: unknown, _request, response, next) => {
     if (response.headersSent) return next(error);
 
     const { status, message, retryAfterMs } = toHttpError(error);
-    if (status === 500) logger.error({ err: error, path: request.path }, 'request failed');
+    if (status === 500) logger.error({ err: error }, 'request failed');
     if (retryAfterMs !== undefined) response.set('Retry-After', String(Math.ceil(retryAfterMs / SECOND_MS)));
 
     const problem: Problem = { title: STATUS_CODES[status] ?? 'Error', status, detail: message };

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@copriti/core/time';
 
 const DEFAULT_TIMEOUT_MS = 15 * SECOND_MS;
-const DEFAULT_MAX_BYTES = 16 * 1024 * 1024;
+const MAX_BODY_BYTES = 16 * 1024 * 1024;
 const USER_AGENT = 'Copriti/1.0';
 
 export interface UpstreamRequest {
@@ -11,7 +11,6 @@ export interface UpstreamRequest {
   body?: unknown;
   /** Covers the response body too. */
   timeoutMs?: number;
-  maxBytes?: number;
 }
 
 export interface UpstreamResponse {
@@ -32,12 +31,12 @@ export class UpstreamStatusError extends Error {
   }
 }
 
-async function readBody(stream: AsyncIterable<Uint8Array> | null, maxBytes: number): Promise<Buffer> {
+async function readBody(stream: AsyncIterable<Uint8Array> | null): Promise<Buffer> {
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
   for await (const chunk of stream ?? []) {
     byteCount += chunk.length;
-    if (byteCount > maxBytes) throw new Error(`Upstream response exceeds maxBytes (${maxBytes})`);
+    if (byteCount > MAX_BODY_BYTES) throw new Error(`Upstream response exceeds ${MAX_BODY_BYTES} bytes`);
     chunks.push(chunk);
   }
   return Buffer.concat(chunks);
@@ -45,7 +44,7 @@ async function readBody(stream: AsyncIterable<Uint8Array> | null, maxBytes: numb
 
 /** One HTTP request, bounded in time and size. */
 export async function fetchUpstream(url: URL, request: UpstreamRequest = {}): Promise<UpstreamResponse> {
-  const { method, headers, body, timeoutMs = DEFAULT_TIMEOUT_MS, maxBytes = DEFAULT_MAX_BYTES } = request;
+  const { method, headers, body, timeoutMs = DEFAULT_TIMEOUT_MS } = request;
   const response = await fetch(url, {
     method,
     headers: {
@@ -59,7 +58,7 @@ export async function fetchUpstream(url: URL, request: UpstreamRequest = {}): Pr
   const result = {
     status: response.status,
     headers: response.headers,
-    body: await readBody(response.body, maxBytes),
+    body: await readBody(response.body),
   };
   if (response.status >= 400) throw new UpstreamStatusError(url.host, result);
   return result;

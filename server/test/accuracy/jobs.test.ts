@@ -5,6 +5,7 @@ import { createAccuracyFeature } from '../../src/accuracy/accuracyFeature';
 import { createModelSource, type ModelSource } from '../../src/forecast/quota/modelSource';
 import { runJob } from '../support/runJob';
 import { startTestServer } from '../support/testServer';
+import { runWithShortTimeouts, UPSTREAM_FAULTS } from '../support/upstreamFaults';
 
 async function startServer(accuracy = {}, startTime = '07:00') {
   const server = await startTestServer({
@@ -104,19 +105,16 @@ it('discards a forecast that arrives after midnight', async () => {
   expect(await listNextDayForecasts()).toEqual([]);
 });
 
-it.each(['unavailable', 'truncate'] as const)(
-  'keeps a day pending during the METAR fault %s',
-  async (fault) => {
-    const { runJobs, runJobsAfter, standIns, getReport } = await startServer();
-    await runJobs();
-    standIns.setFault('metar', fault);
-    await runJobsAfter(2 * DAY_MS);
-    expect((await getReport()).stations).toMatchObject([{ excludedDayCount: 0, pendingDayCount: 1 }]);
-    standIns.setFault('metar', 'none');
-    await runJobsAfter(10 * MINUTE_MS);
-    expect((await getReport()).stations).toMatchObject([{ observedDayCount: 1, pendingDayCount: 0 }]);
-  },
-);
+it.each(UPSTREAM_FAULTS)('keeps a day pending during the METAR fault %s', async (fault) => {
+  const { runJobs, runJobsAfter, standIns, getReport } = await startServer();
+  await runJobs();
+  standIns.setFault('metar', fault);
+  await runWithShortTimeouts(() => runJobsAfter(2 * DAY_MS));
+  expect((await getReport()).stations).toMatchObject([{ excludedDayCount: 0, pendingDayCount: 1 }]);
+  standIns.setFault('metar', 'none');
+  await runJobsAfter(10 * MINUTE_MS);
+  expect((await getReport()).stations).toMatchObject([{ observedDayCount: 1, pendingDayCount: 0 }]);
+});
 
 it('reads a day without reports again until it is 3 days old', async () => {
   const { runJobs, runJobsAfter, standIns, getReport } = await startServer({
@@ -135,3 +133,15 @@ it('reports the age of the newest observed day in /health', async () => {
   await runJobs();
   expect((await client.get('/health')).body.sourceAgeSeconds.metar).toBe(7 * 3600);
 });
+
+it.each(['accuracyForecasts', 'accuracyObservations', 'accuracyTasks'] as const)(
+  'prunes %s after 60 days',
+  async (table) => {
+    const { database, runJobs, runJobsAfter } = await startServer();
+    await runJobs();
+    await runJobsAfter(4 * DAY_MS);
+    await runJobsAfter(58 * DAY_MS);
+    const oldestRow = await database.selectFrom(table).select('date').orderBy('date').executeTakeFirst();
+    expect(oldestRow).toEqual({ date: '2027-04-17' });
+  },
+);

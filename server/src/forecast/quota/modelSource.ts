@@ -1,8 +1,7 @@
 import { DAY_MS, SECOND_MS } from '@copriti/core/time';
 import PQueue from 'p-queue';
-import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import type { ServerContext } from '../../feature';
-import { HttpError } from '../../http/HttpError';
+import { createClientAllowance } from '../../http/clientAllowance';
 import { UpstreamStatusError } from '../../upstream/fetchUpstream';
 import type { ModelHour, ModelRequest } from '../modelHours';
 import { getRequestWeight, requestModelHours } from '../openMeteo/openMeteoClient';
@@ -31,10 +30,11 @@ function getBackoffMs(error: unknown): number {
 export function createModelSource({ config, database, clock }: ServerContext): ModelSource {
   const quota = createQuotaRepository(database);
   const queue = new PQueue({ concurrency: config.FORECAST_CONCURRENCY });
-  const clientAllowances = new RateLimiterMemory({
-    points: config.CLIENT_FORECAST_WEIGHT_PER_DAY,
-    duration: DAY_MS / SECOND_MS,
-  });
+  const { chargeClient, refundClient } = createClientAllowance(
+    config.CLIENT_FORECAST_WEIGHT_PER_DAY,
+    DAY_MS,
+    'Daily limit of uncached locations exceeded',
+  );
 
   function getLimits(quotaShare: number): QuotaLimits {
     return {
@@ -69,12 +69,6 @@ export function createModelSource({ config, database, clock }: ServerContext): M
     );
   }
 
-  async function chargeClient(clientKey: string, weight: number): Promise<void> {
-    await clientAllowances.consume(clientKey, weight).catch(({ msBeforeNext }: RateLimiterRes) => {
-      throw new HttpError(429, 'Daily limit of uncached locations exceeded', { retryAfterMs: msBeforeNext });
-    });
-  }
-
   return {
     async fetchModelHours(request, requester) {
       if (requester.kind !== 'user') return enqueueRequest(request, requester);
@@ -85,7 +79,7 @@ export function createModelSource({ config, database, clock }: ServerContext): M
         return await enqueueRequest(request, requester);
       } catch (error) {
         // Retries during an outage must not use up the client's allowance.
-        await clientAllowances.reward(requester.clientKey, weight);
+        await refundClient(requester.clientKey, weight);
         throw error;
       }
     },

@@ -1,9 +1,8 @@
-import { HOUR_MS, SECOND_MS } from '@copriti/core/time';
+import { HOUR_MS } from '@copriti/core/time';
 import { json, Router } from 'express';
-import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import type { ZodOpenApiPathsObject } from 'zod-openapi';
 import type { ServerContext } from '../../feature';
-import { HttpError } from '../../http/HttpError';
+import { createClientAllowance } from '../../http/clientAllowance';
 import { parseInput } from '../../http/parseInput';
 import { getClientKey } from '../../http/rateLimit';
 import { describeJson, describeProblem } from '../../http/schemas';
@@ -41,21 +40,17 @@ export function createSubscriptionRouter(
   repository: SubscriptionRepository,
 ): Router {
   const parseJson = json({ limit: MAX_BODY_SIZE });
-  const creationLimiter = new RateLimiterMemory({
-    points: config.CLIENT_SUBSCRIPTIONS_PER_HOUR,
-    duration: HOUR_MS / SECOND_MS,
-  });
+  const { chargeClient } = createClientAllowance(
+    config.CLIENT_SUBSCRIPTIONS_PER_HOUR,
+    HOUR_MS,
+    'Hourly limit of new subscriptions exceeded',
+  );
 
   return Router()
     .put('/subscription', parseJson, async (request, response) => {
       const subscription = parseInput(subscriptionSchema, request.body);
-      if (!(await repository.hasSubscription(subscription.pushToken))) {
-        await creationLimiter.consume(getClientKey(request)).catch(({ msBeforeNext }: RateLimiterRes) => {
-          throw new HttpError(429, 'Hourly limit of new subscriptions exceeded', {
-            retryAfterMs: msBeforeNext,
-          });
-        });
-      }
+      if (!(await repository.hasSubscription(subscription.pushToken)))
+        await chargeClient(getClientKey(request), 1);
       await repository.replaceSubscription(subscription, clock.getTime());
       response.sendStatus(204);
     })
