@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@copriti/core/time';
 import { expect, it } from 'vitest';
+import { runWithShortTimeouts, UPSTREAM_FAULTS } from '../support/upstreamFaults';
 import { BOLOGNA_QUERY, ORANGE_STORM, startAlertServer, YELLOW_WIND } from './alertServer';
 
 const ALERTS = { bulletin: [ORANGE_STORM], warnings: [YELLOW_WIND] };
@@ -21,20 +22,17 @@ it('serves the warnings when the bulletin has never answered', async () => {
   });
 });
 
-it.each(['unavailable', 'truncate'] as const)(
-  'keeps the alerts, no longer current, during the fault %s',
-  async (fault) => {
-    const { clock, getReport, runJobs, standIns } = await startAlertServer(ALERTS);
-    standIns.setFault('bulletin', fault);
-    standIns.setFault('meteoalarm', fault);
-    clock.advanceTime(11 * MINUTE_MS);
-    await runJobs();
-    expect(await getReport()).toMatchObject({
-      alerts: [{ source: 'dpc' }, { source: 'meteoalarm' }],
-      sources: { dpc: { isCurrent: false }, meteoalarm: { isCurrent: false } },
-    });
-  },
-);
+it.each(UPSTREAM_FAULTS)('keeps the alerts, no longer current, during the fault %s', async (fault) => {
+  const { clock, getReport, runJobs, standIns } = await startAlertServer(ALERTS);
+  standIns.setFault('bulletin', fault);
+  standIns.setFault('meteoalarm', fault);
+  clock.advanceTime(11 * MINUTE_MS);
+  await runWithShortTimeouts(runJobs);
+  expect(await getReport()).toMatchObject({
+    alerts: [{ source: 'dpc' }, { source: 'meteoalarm' }],
+    sources: { dpc: { isCurrent: false }, meteoalarm: { isCurrent: false } },
+  });
+});
 
 it('restores the bulletin, its municipality lists and the warnings after a restart', async () => {
   const { standIns, startReplica } = await startAlertServer({

@@ -1,9 +1,12 @@
 import { HOUR_MS, MINUTE_MS } from '@copriti/core/time';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
+import { createDeliveryJob } from '../../src/notifications/outbox/deliveryJob';
 import { createDeliveryRepository, LEASE_MS } from '../../src/notifications/outbox/deliveryRepository';
 import { createOutbox, type Push } from '../../src/notifications/outbox/outbox';
+import { createSubscriptionRepository } from '../../src/notifications/subscriptions/subscriptionRepository';
 import { createSubscription } from '../support/subscriptionFactory';
 import { startTestServer } from '../support/testServer';
+import { runWithShortTimeouts, UPSTREAM_FAULTS } from '../support/upstreamFaults';
 
 async function startServer({ startTime = '08:00', pushToken = 'token-1' } = {}) {
   const server = await startTestServer({ scenario: { startTime } });
@@ -82,6 +85,33 @@ it.each([
   await enqueuePush({ isAudibleAtNight });
   await runJobs();
   expect(listPushes()).toMatchObject([{ isSilent }]);
+});
+
+it.each(UPSTREAM_FAULTS)('sends a push again after the relay fault %s', async (fault) => {
+  const { enqueuePush, runJobs, listPushes, clock, standIns } = await startServer();
+  standIns.setFault('pushRelay', fault);
+  await enqueuePush();
+  await runWithShortTimeouts(runJobs);
+  const unconfirmedCount = listPushes().length;
+  standIns.setFault('pushRelay', 'none');
+  clock.advanceTime(MINUTE_MS);
+  await runJobs();
+  expect(listPushes().length).toBeGreaterThan(unconfirmedCount);
+});
+
+it('claims no further batch once the server is stopping', async () => {
+  const { context, createPush, database, outbox } = await startServer();
+  await outbox.enqueuePushes(
+    Array.from({ length: 501 }, (_, index) => createPush({ deduplicationKey: `key-${index}` })),
+  );
+  const stopController = new AbortController();
+  const sendMessages = vi.fn(async () => {
+    stopController.abort();
+    return [];
+  });
+  const job = createDeliveryJob(context, createSubscriptionRepository(database), { sendMessages });
+  await job.run(stopController.signal);
+  expect(sendMessages).toHaveBeenCalledOnce();
 });
 
 it('delivers a push that a killed server had claimed, once its lease ends', async () => {

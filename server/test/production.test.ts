@@ -1,0 +1,82 @@
+// The built files in a process of their own, on the real clock.
+import { getRomeDate, systemClock } from '@copriti/core/time';
+import supertest from 'supertest';
+import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
+import { dropDevDatabase, getDevDatabaseUrl } from '../dev/devDatabase';
+import { prepareProductionBuild, type ServerProcess, startServerProcess } from '../dev/productionServer';
+import { scenarioSchema } from '../dev/scenario';
+import { type StandIns, startStandIns } from '../dev/standIns/startStandIns';
+import { BOLOGNA, createSubscription } from './support/subscriptionFactory';
+
+const DATABASE_URL = getDevDatabaseUrl(`test_production_${process.pid}`);
+const POLL_OPTIONS = { timeout: 50_000, interval: 250 };
+const TOMORROW_STORM = { zoneCode: 'Emil-C2', phenomenon: 'storm', level: 'orange', dayOffset: 1 };
+
+let standIns: StandIns;
+let server: ServerProcess;
+let client: ReturnType<typeof supertest>;
+
+function startScenarioStandIns(sections: object) {
+  const scenario = scenarioSchema.parse({ date: getRomeDate(Date.now()), ...sections });
+  return startStandIns({ scenario, clock: systemClock });
+}
+
+async function getBody(path: string) {
+  return (await client.get(path).query(BOLOGNA)).body;
+}
+
+beforeAll(async () => {
+  await prepareProductionBuild(DATABASE_URL);
+  standIns = await startScenarioStandIns({ radar: {}, alerts: { bulletin: [TOMORROW_STORM] } });
+  server = await startServerProcess({ ...standIns.environment, DATABASE_URL });
+  client = supertest(server.url);
+  await client.put('/subscription').send(createSubscription({ alerts: true }));
+  await client.post('/feedback').send({ type: 'idea', message: 'Vorrei vedere i pollini.' });
+});
+
+afterAll(async () => {
+  standIns?.close();
+  await server?.stopProcess();
+  await dropDevDatabase(DATABASE_URL);
+});
+
+it.each(['/forecast', '/alerts', '/accuracy', '/accuracy.json', '/accuracy/static/page.css', '/health'])(
+  'serves %s',
+  async (path) => {
+    expect((await client.get(path).query(BOLOGNA)).status).toBe(200);
+  },
+);
+
+it('serves /forecast/summaries', async () => {
+  expect((await client.post('/forecast/summaries').send({ points: [BOLOGNA] })).status).toBe(200);
+});
+
+it("serves the nowcast worker's output", async () => {
+  await expect.poll(() => getBody('/nowcast'), POLL_OPTIONS).toMatchObject({ source: 'radar' });
+});
+
+it("serves the render worker's output", async () => {
+  await expect.poll(() => getBody('/radar/frames'), POLL_OPTIONS).toHaveProperty('frames');
+  const { frames } = await getBody('/radar/frames');
+  expect((await client.get(frames.at(-1).url)).type).toBe('image/png');
+});
+
+it('pushes an alert to the subscription', async () => {
+  await expect.poll(standIns.listPushes, POLL_OPTIONS).toMatchObject([{ data: { kind: 'alert' } }]);
+});
+
+it('forwards the feedback', async () => {
+  await expect.poll(standIns.listMails, POLL_OPTIONS).toHaveLength(1);
+});
+
+it('serves DELETE /subscription', async () => {
+  expect((await client.delete('/subscription').send({ pushToken: 'token-2' })).status).toBe(204);
+});
+
+it('exits with code 0 on SIGTERM while a download stalls', { timeout: 45_000 }, async () => {
+  const stalledStandIns = await startScenarioStandIns({ faults: { bulletin: 'stall' } });
+  onTestFinished(stalledStandIns.close);
+  const environment = { ...stalledStandIns.environment, DATABASE_URL, PUSH_RELAY_URL: '', SMTP_URL: '' };
+  const { stopProcess } = await startServerProcess(environment);
+  expect(await stopProcess()).toBe(0);
+});
