@@ -5,8 +5,6 @@ import { createFeedbackRepository } from './feedbackRepository';
 import { createFeedbackRouter } from './feedbackRoutes';
 
 const POLL_INTERVAL_MS = 10 * SECOND_MS;
-/** Keeps a run short after an outage, because a shutdown waits for it. */
-const MAX_MAILS_PER_RUN = 20;
 
 export function createFeedbackFeature(context: ServerContext): Feature {
   const { config, database, clock, logger } = context;
@@ -21,8 +19,8 @@ export function createFeedbackFeature(context: ServerContext): Feature {
 
   const mailer = createFeedbackMailer({ smtpUrl, recipient, sender: config.FEEDBACK_SENDER ?? recipient });
 
-  async function forwardFeedback(): Promise<void> {
-    for (let mailCount = 0; mailCount < MAX_MAILS_PER_RUN; mailCount++) {
+  async function forwardFeedback(stopSignal: AbortSignal): Promise<void> {
+    while (!stopSignal.aborted) {
       const feedback = await repository.claimFeedback(clock.getTime());
       if (!feedback) return;
       await mailer.sendFeedback(feedback);

@@ -10,7 +10,7 @@ interface MailerOptions {
   recipient: string;
 }
 
-export interface FeedbackMailer {
+interface FeedbackMailer {
   sendFeedback: (feedback: StoredFeedback) => Promise<void>;
 }
 

@@ -3,11 +3,10 @@ import type { FeedbackInput } from '@copriti/core/feedback';
 import { type EpochMs, HOUR_MS, MINUTE_MS } from '@copriti/core/time';
 import type { Kysely, Selectable } from 'kysely';
 import type { Database } from '../database/Database';
+import { type Backoff, getRetryUpdate, lockDueRow } from '../database/retryQueue';
 import { runTransaction } from '../database/runTransaction';
 
-/** Also the lease of a claimed message, so it exceeds the duration of an SMTP session. */
-const INITIAL_RETRY_DELAY_MS = 5 * MINUTE_MS;
-const MAX_RETRY_DELAY_MS = HOUR_MS;
+const BACKOFF: Backoff = { initialDelayMs: 5 * MINUTE_MS, maxDelayMs: HOUR_MS };
 
 export type StoredFeedback = Selectable<Database['feedback']>;
 
@@ -44,21 +43,13 @@ export function createFeedbackRepository(database: Kysely<Database>): FeedbackRe
         const feedback = await transaction
           .selectFrom('feedback')
           .selectAll()
-          .where('nextAttemptAt', '<=', new Date(now))
-          .orderBy('nextAttemptAt')
-          .limit(1)
-          .forUpdate()
-          .skipLocked()
+          .$call((query) => lockDueRow(query, now))
           .executeTakeFirst();
         if (!feedback) return undefined;
 
-        const retryDelayMs = Math.min(
-          INITIAL_RETRY_DELAY_MS * 2 ** feedback.attemptCount,
-          MAX_RETRY_DELAY_MS,
-        );
         await transaction
           .updateTable('feedback')
-          .set({ attemptCount: feedback.attemptCount + 1, nextAttemptAt: new Date(now + retryDelayMs) })
+          .set(getRetryUpdate(feedback.attemptCount, BACKOFF, now))
           .where('id', '=', feedback.id)
           .execute();
         return feedback;

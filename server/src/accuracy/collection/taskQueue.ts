@@ -1,13 +1,12 @@
 import { type CalendarDate, HOUR_MS, MINUTE_MS } from '@copriti/core/time';
 import type { Insertable } from 'kysely';
 import type { Database } from '../../database/Database';
+import { type Backoff, getRetryUpdate, lockDueRow } from '../../database/retryQueue';
 import { runTransaction } from '../../database/runTransaction';
 import type { ServerContext } from '../../feature';
 import type { Station } from '../stations';
 
-/** Also the lease of a claimed task, so it exceeds the timeouts of an upstream request. */
-const INITIAL_RETRY_DELAY_MS = 10 * MINUTE_MS;
-const MAX_RETRY_DELAY_MS = 4 * HOUR_MS;
+const BACKOFF: Backoff = { initialDelayMs: 10 * MINUTE_MS, maxDelayMs: 4 * HOUR_MS };
 /** Spreads a backlog over several runs: the METAR service allows 100 requests a minute. */
 const MAX_TASKS_PER_RUN = 20;
 export const TASK_POLL_INTERVAL_MS = MINUTE_MS;
@@ -40,20 +39,15 @@ export function createTaskQueue({ database, clock }: ServerContext, stations: re
         .selectFrom('accuracyTasks')
         .select(['kind', 'date', 'stationId', 'attemptCount'])
         .where('kind', '=', kind)
-        .where('nextAttemptAt', '<=', new Date(now))
         .where('date', '>=', minDate)
-        .orderBy('nextAttemptAt')
-        .limit(1)
-        .forUpdate()
-        .skipLocked()
+        .$call((query) => lockDueRow(query, now))
         .executeTakeFirst();
       if (!task) return undefined;
 
       const { attemptCount, ...key } = task;
-      const retryDelayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** attemptCount, MAX_RETRY_DELAY_MS);
       await transaction
         .updateTable('accuracyTasks')
-        .set({ attemptCount: attemptCount + 1, nextAttemptAt: new Date(now + retryDelayMs) })
+        .set(getRetryUpdate(attemptCount, BACKOFF, now))
         .where((builder) => builder.and(key))
         .execute();
       return key;

@@ -1,7 +1,7 @@
 import { renderOutingPush } from '@copriti/core/activities';
 import { renderMorningTip } from '@copriti/core/morningTip';
+import { FRESH_SNOW_PUSH_TIME, renderFreshSnowPush } from '@copriti/core/snow';
 import { addDays } from '@copriti/core/time';
-import { FRESH_SNOW_SCHEDULE } from '../../freshSnow/freshSnowSchedule';
 import type { PushSchedule } from './pushSchedule';
 
 const FRIDAY_INDEX = 5;
@@ -19,5 +19,10 @@ export const PUSH_SCHEDULES: readonly PushSchedule[] = [
       return text && { ...text, date: saturday };
     },
   },
-  FRESH_SNOW_SCHEDULE,
+  {
+    kind: 'freshSnow',
+    placeField: 'snowPlace',
+    sendTime: FRESH_SNOW_PUSH_TIME,
+    renderPush: renderFreshSnowPush,
+  },
 ];
