@@ -21,7 +21,7 @@ export interface DevContext {
 }
 
 /** The production application, running against one scenario's stand-ins and clock. */
-export interface ScenarioRun {
+interface ScenarioRun {
   runId: string;
   scenarioName: string;
   clock: DevClock;

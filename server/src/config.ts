@@ -11,7 +11,7 @@ const modelList = z
 const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^mysql$/ }),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  LISTEN_HOST: z.string().optional(),
+  LISTEN_HOST: z.string().default('0.0.0.0'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   CLIENT_REQUESTS_PER_MINUTE: positiveInteger.default(600),

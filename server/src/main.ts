@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import { promisify } from 'node:util';
 import { SECOND_MS, systemClock } from '@copriti/core/time';
 import pTimeout from 'p-timeout';
+import { destination } from 'pino';
 import { Piscina } from 'piscina';
 import { parseConfig } from './config';
 import { createApplication } from './createApplication';
@@ -11,9 +12,11 @@ import { createDatabase } from './database/createDatabase';
 
 /** Below the 10 seconds after which Docker kills a container. */
 const SHUTDOWN_TIMEOUT_MS = 8 * SECOND_MS;
+/** One write for each line would cost a large share of a cached request. The buffer is also flushed at exit. */
+const LOG_BUFFER_OPTIONS = { sync: false, minLength: 8192, periodicFlush: SECOND_MS };
 
 const config = parseConfig(process.env);
-const logger = createLogger(config.LOG_LEVEL);
+const logger = createLogger(config.LOG_LEVEL, destination(LOG_BUFFER_OPTIONS));
 const database = createDatabase(config.DATABASE_URL);
 const application = createApplication({
   config,

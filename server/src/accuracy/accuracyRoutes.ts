@@ -8,11 +8,11 @@ import {
   SECOND_MS,
 } from '@copriti/core/time';
 import express, { type Request, type Router } from 'express';
-import { contentSecurityPolicy } from 'helmet';
+import helmet from 'helmet';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { ZodOpenApiPathsObject } from 'zod-openapi';
-import { encodeBody, type EncodedBody, sendEncodedBody } from '../http/encodedBody';
+import { encodeBody, type EncodedBody, JSON_HEADERS, sendEncodedBody } from '../http/encodedBody';
 import { describeJson, describeProblem } from '../http/schemas';
 import type { AccuracyRepository } from './accuracyRepository';
 import { renderPage, STATIC_DIRECTORY } from './page/renderPage';
@@ -22,6 +22,11 @@ import { accuracyReportSchema } from './report/reportSchema';
 
 const CACHE_PERIOD_MS = 10 * MINUTE_MS;
 const CACHE_HEADERS = { 'Cache-Control': `public, max-age=${CACHE_PERIOD_MS / SECOND_MS}` };
+const PAGE_HEADERS = {
+  ...CACHE_HEADERS,
+  'Content-Type': 'text/html; charset=utf-8',
+  Vary: 'Accept-Encoding, Accept-Language',
+};
 
 const pageQuerySchema = z.object({
   lang: z.enum(PAGE_LANGUAGES).optional().describe('Takes precedence over Accept-Language'),
@@ -52,13 +57,15 @@ export const accuracyPaths: ZodOpenApiPathsObject = {
 };
 
 /** Narrows helmet's default policy, which allows scripts and third-party styles and fonts. */
-const setPagePolicy = contentSecurityPolicy({
-  directives: {
-    scriptSrc: "'none'",
-    styleSrc: "'self'",
-    fontSrc: "'self'",
-    // Every resource has the page's own scheme, so an upgrade could only break a plain HTTP deployment.
-    upgradeInsecureRequests: null,
+const setPageHeaders = helmet({
+  contentSecurityPolicy: {
+    directives: {
+      scriptSrc: "'none'",
+      styleSrc: "'self'",
+      fontSrc: "'self'",
+      // Every resource has the page's own scheme, so an upgrade could only break a plain HTTP deployment.
+      upgradeInsecureRequests: null,
+    },
   },
 });
 
@@ -78,9 +85,9 @@ export function createAccuracyRouter(clock: Clock, repository: AccuracyRepositor
     async fetchMethod(periodStart) {
       const report = await loadReport(repository, getRomeDate(periodStart));
       return {
-        json: encodeBody(JSON.stringify(report), 'json'),
-        it: encodeBody(renderPage(report, 'it'), 'html'),
-        en: encodeBody(renderPage(report, 'en'), 'html'),
+        json: encodeBody(JSON.stringify(report), { ...CACHE_HEADERS, ...JSON_HEADERS }),
+        it: encodeBody(renderPage(report, 'it'), PAGE_HEADERS),
+        en: encodeBody(renderPage(report, 'en'), PAGE_HEADERS),
       };
     },
   });
@@ -89,14 +96,13 @@ export function createAccuracyRouter(clock: Clock, repository: AccuracyRepositor
 
   return express
     .Router()
-    .get('/accuracy', setPagePolicy, async (request, response) => {
+    .use('/accuracy', setPageHeaders)
+    .get('/accuracy', async (request, response) => {
       const bodies = await getBodies();
-      response.set(CACHE_HEADERS).vary('Accept-Language');
       sendEncodedBody(request, response, bodies[selectLanguage(request)]);
     })
     .get('/accuracy.json', async (request, response) => {
       const bodies = await getBodies();
-      response.set(CACHE_HEADERS);
       sendEncodedBody(request, response, bodies.json);
     })
     .use('/accuracy/static', express.static(STATIC_DIRECTORY, { maxAge: HOUR_MS }));

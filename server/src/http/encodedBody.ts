@@ -1,22 +1,38 @@
 import { hash } from 'node:crypto';
+import type { OutgoingHttpHeaders } from 'node:http';
 import { gzipSync } from 'node:zlib';
 import type { Request, Response } from 'express';
 
-/** A response body that is compressed and hashed once, and sent many times. */
-export interface EncodedBody {
-  type: 'json' | 'html';
-  identity: Buffer;
-  gzip: Buffer;
-  etag: string;
+export const JSON_HEADERS = { 'Content-Type': 'application/json; charset=utf-8' };
+
+interface Representation {
+  headers: OutgoingHttpHeaders;
+  content: Buffer;
 }
 
-export function encodeBody(text: string, type: EncodedBody['type']): EncodedBody {
-  const identity = Buffer.from(text);
-  return { type, identity, gzip: gzipSync(identity), etag: `W/"${hash('sha1', identity, 'base64url')}"` };
+/** A response body that is compressed and hashed once, and sent many times. */
+export type EncodedBody = Record<'identity' | 'gzip', Representation>;
+
+function createRepresentation(content: Buffer, headers: OutgoingHttpHeaders): Representation {
+  return { content, headers: { ...headers, 'Content-Length': content.length } };
+}
+
+export function encodeBody(text: string, contentHeaders: OutgoingHttpHeaders): EncodedBody {
+  const content = Buffer.from(text);
+  const headers = {
+    ETag: `W/"${hash('sha1', content, 'base64url')}"`,
+    Vary: 'Accept-Encoding',
+    ...contentHeaders,
+  };
+  return {
+    identity: createRepresentation(content, headers),
+    gzip: createRepresentation(gzipSync(content), { ...headers, 'Content-Encoding': 'gzip' }),
+  };
 }
 
 export function sendEncodedBody(request: Request, response: Response, body: EncodedBody): void {
-  response.type(body.type).set('ETag', body.etag).vary('Accept-Encoding');
-  if (request.acceptsEncodings('gzip')) response.set('Content-Encoding', 'gzip').send(body.gzip);
-  else response.send(body.identity);
+  const { headers, content } = request.acceptsEncodings('gzip') ? body.gzip : body.identity;
+  // `send` is slower, and only a conditional request needs its check for a 304.
+  if (request.headers['if-none-match']) response.set(headers).send(content);
+  else response.writeHead(200, headers).end(content);
 }

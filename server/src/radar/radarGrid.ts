@@ -13,7 +13,7 @@ export const RADAR_GRID = {
 } as const;
 
 /** Fractional pixels from the north-west corner of the grid. */
-export interface GridPosition {
+interface GridPosition {
   column: number;
   row: number;
 }

@@ -16,7 +16,7 @@ export interface RenderedFrame extends FrameKey {
   image: Uint8Array;
 }
 
-export interface StoredFrame extends FrameKey {
+interface StoredFrame extends FrameKey {
   imageHash: string;
 }
 

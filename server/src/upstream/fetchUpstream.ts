@@ -4,7 +4,7 @@ const DEFAULT_TIMEOUT_MS = 15 * SECOND_MS;
 const MAX_BODY_BYTES = 16 * 1024 * 1024;
 const USER_AGENT = 'Copriti/1.0';
 
-export interface UpstreamRequest {
+interface UpstreamRequest {
   method?: 'GET' | 'POST';
   headers?: Record<string, string>;
   /** Sent as JSON. */
@@ -13,7 +13,7 @@ export interface UpstreamRequest {
   timeoutMs?: number;
 }
 
-export interface UpstreamResponse {
+interface UpstreamResponse {
   status: number;
   headers: Headers;
   body: Buffer;

@@ -38,7 +38,7 @@ export const forecastScenarioSchema = z
   .prefault({});
 
 export type ForecastScenario = z.output<typeof forecastScenarioSchema>;
-export type ScenarioDay = z.output<typeof daySchema>;
+type ScenarioDay = z.output<typeof daySchema>;
 
 export function getScenarioDay({ days, yesterday }: ForecastScenario, dayIndex: number): ScenarioDay {
   if (dayIndex < 0) return yesterday ?? { ...days[0], periods: [] };

@@ -4,7 +4,7 @@ const BOLOGNA: ForecastPoint = { lat: 44.5, lon: 11.34, elevationM: 54 };
 const LAPSE_RATE_C_PER_M = 0.0065;
 const SNOW_LINE_M = 1100;
 
-export interface PlaceVariation {
+interface PlaceVariation {
   /** How many days ahead of Bologna the place is in the scenario's week. */
   dayOffset: number;
   tempOffsetC: number;

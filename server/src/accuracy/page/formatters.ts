@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@copriti/core/time';
 
-export interface Formatters {
+interface Formatters {
   formatCount: (count: number) => string;
   /** `count`, followed by the noun that agrees with it. */
   formatQuantity: (count: number, singular: string, plural: string) => string;

@@ -10,9 +10,9 @@ const MIN_HOURS_PER_DAY = 20;
 const WET_DAY_MIN_PRECIP_MM = 0.2;
 const FOGGY_DAY_MIN_HOUR_COUNT = 4;
 
-export type DayTotals = Omit<Day, 'sunrise' | 'sunset' | 'spread' | 'modelCount'>;
+type DayTotals = Omit<Day, 'sunrise' | 'sunset' | 'spread' | 'modelCount'>;
 
-export interface DayHours {
+interface DayHours {
   date: CalendarDate;
   hours: SkyHour[];
 }

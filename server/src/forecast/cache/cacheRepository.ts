@@ -6,7 +6,7 @@ export interface CacheValue {
   fetchedAt: IsoInstant;
 }
 
-export interface CacheRepository {
+interface CacheRepository {
   readValues: (cacheKeys: string[]) => Promise<Map<string, unknown>>;
   writeValues: (values: Map<string, CacheValue>) => Promise<void>;
   deleteFetchedBefore: (time: EpochMs) => Promise<void>;

@@ -1,7 +1,7 @@
 import { DAY_MS, SECOND_MS } from '@copriti/core/time';
 import PQueue from 'p-queue';
 import type { ServerContext } from '../../feature';
-import { createClientAllowance } from '../../http/clientAllowance';
+import { createClientAllowance } from '../../http/rateLimit';
 import { UpstreamStatusError } from '../../upstream/fetchUpstream';
 import type { ModelHour, ModelRequest } from '../modelHours';
 import { getRequestWeight, requestModelHours } from '../openMeteo/openMeteoClient';

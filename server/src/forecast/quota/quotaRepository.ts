@@ -9,7 +9,7 @@ const WINDOW_DURATIONS_MS = { minute: MINUTE_MS, hour: HOUR_MS, day: DAY_MS };
 export type QuotaWindowName = keyof typeof WINDOW_DURATIONS_MS;
 export type QuotaLimits = Record<QuotaWindowName, number>;
 
-export interface QuotaRepository {
+interface QuotaRepository {
   /** Adds `weight` to every window. Returns false, and adds nothing, if a limit or a block forbids it. */
   reserveWeight: (weight: number, limits: QuotaLimits, now: EpochMs) => Promise<boolean>;
   getSpentDayWeight: (now: EpochMs) => Promise<number>;

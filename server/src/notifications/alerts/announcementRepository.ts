@@ -8,7 +8,7 @@ import type { Announcement } from './announcements';
 export type PastAnnouncement = Pick<Announcement, 'deduplicationKey' | 'alertKeys'>;
 
 /** A device's history is its rows in the outbox, so a new token inherits it and an undelivered push leaves none. */
-export interface AnnouncementRepository {
+interface AnnouncementRepository {
   /** The pending and sent announcements, by subscription id. */
   readHistories: (subscriptionIds: number[], now: EpochMs) => Promise<Map<number, PastAnnouncement[]>>;
   /** Must precede the enqueueing of their pushes. */

@@ -8,11 +8,11 @@ const CLAIM_SIZE = 500;
 /** Longer than a request to the relay can take. */
 export const LEASE_MS = MINUTE_MS;
 
-export interface ClaimedPush extends Omit<PushMessage, 'isSilent'> {
+interface ClaimedPush extends Omit<PushMessage, 'isSilent'> {
   isAudibleAtNight: boolean;
 }
 
-export interface DeliveryRepository {
+interface DeliveryRepository {
   /** Leases due pushes, earliest deadline first. Without a recorded outcome they are due again after the lease. */
   claimPushes: (now: EpochMs) => Promise<ClaimedPush[]>;
   markSent: (ids: number[], now: EpochMs) => Promise<void>;

@@ -3,7 +3,7 @@ import { smoothGrid } from './smoothing';
 import type { VectorField } from './types';
 
 /** The Lucas-Kanade normal equations of each cell: [xx xy; xy yy] × velocity = [xt; yt]. */
-export type FlowEquations = Record<'xx' | 'xy' | 'yy' | 'xt' | 'yt', Grid>;
+type FlowEquations = Record<'xx' | 'xy' | 'yy' | 'xt' | 'yt', Grid>;
 
 /** An intensity difference of this size halves a pixel's weight: it indicates growth or clutter, not motion. */
 const RESIDUAL_SCALE = 0.5;
