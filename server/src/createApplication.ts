@@ -4,7 +4,7 @@ import { createAlertsFeature } from './alerts/alertsFeature';
 import type { Feature, ServerContext } from './feature';
 import { createFeedbackFeature } from './feedback/feedbackFeature';
 import { createForecastFeature } from './forecast/forecastFeature';
-import { createHealthRouter } from './health/healthRoutes';
+import { addHealthRoutes } from './health/healthRoutes';
 import { createApp } from './http/createApp';
 import { createJobRunner, type JobRunner } from './jobs/jobRunner';
 import { createNotificationsFeature } from './notifications/notificationsFeature';
@@ -40,10 +40,12 @@ export function createApplication(context: ServerContext): Application {
     features.flatMap((feature) => feature.jobs ?? []),
     context,
   );
-  const routers = features.flatMap((feature) => feature.router ?? []);
 
   return {
-    app: createApp([...routers, createHealthRouter(context, features, jobRunner)], context),
+    app: createApp(context, (app) => {
+      for (const feature of features) feature.addRoutes(app);
+      addHealthRoutes(app, context, features, jobRunner);
+    }),
     jobRunner,
     async close() {
       await jobRunner.stopJobs();

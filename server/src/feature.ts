@@ -1,5 +1,5 @@
 import type { Clock, EpochMs } from '@copriti/core/time';
-import type { Router } from 'express';
+import type { IRouter } from 'express';
 import type { Kysely } from 'kysely';
 import type { Logger } from 'pino';
 import type { Piscina } from 'piscina';
@@ -19,7 +19,8 @@ export interface ServerContext {
 
 /** What a feature contributes to the application. */
 export interface Feature {
-  router?: Router;
+  /** A feature has no router of its own, because each one that a request passes costs a turn of the event loop. */
+  addRoutes: (app: IRouter) => void;
   jobs?: Job[];
   /** The time of the newest data from each upstream source; `null` when there is none. */
   getSourceTimes?: () => Promise<Record<string, EpochMs | null>>;

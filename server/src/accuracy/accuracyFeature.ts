@@ -3,7 +3,7 @@ import type { Feature, ServerContext } from '../feature';
 import type { ModelSource } from '../forecast/quota/modelSource';
 import type { Job } from '../jobs/jobRunner';
 import { createAccuracyRepository } from './accuracyRepository';
-import { createAccuracyRouter } from './accuracyRoutes';
+import { addAccuracyRoutes } from './accuracyRoutes';
 import { createForecastJob } from './collection/forecastJob';
 import { createObservationJob } from './collection/observationJob';
 import { createTaskQueue } from './collection/taskQueue';
@@ -16,7 +16,7 @@ const RETENTION_DAYS = 60;
 export function createAccuracyFeature(context: ServerContext, modelSource: ModelSource): Feature {
   const { config, database, clock } = context;
   const repository = createAccuracyRepository(database);
-  const router = createAccuracyRouter(clock, repository);
+  const addRoutes: Feature['addRoutes'] = (app) => addAccuracyRoutes(app, clock, repository);
   const pruneJob: Job = {
     name: 'pruneAccuracy',
     intervalMs: DAY_MS,
@@ -24,11 +24,11 @@ export function createAccuracyFeature(context: ServerContext, modelSource: Model
   };
 
   const stations = STATIONS.slice(0, config.ACCURACY_STATION_COUNT);
-  if (stations.length === 0) return { router, jobs: [pruneJob] };
+  if (stations.length === 0) return { addRoutes, jobs: [pruneJob] };
 
   const taskQueue = createTaskQueue(context, stations);
   return {
-    router,
+    addRoutes,
     jobs: [
       createForecastJob(context, { repository, taskQueue, modelSource, stations }),
       createObservationJob(context, repository, taskQueue),

@@ -7,7 +7,7 @@ import {
   MINUTE_MS,
   SECOND_MS,
 } from '@copriti/core/time';
-import express, { type Request, type Router } from 'express';
+import express, { type Request, type IRouter } from 'express';
 import helmet from 'helmet';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
@@ -25,7 +25,7 @@ const CACHE_HEADERS = { 'Cache-Control': `public, max-age=${CACHE_PERIOD_MS / SE
 const PAGE_HEADERS = {
   ...CACHE_HEADERS,
   'Content-Type': 'text/html; charset=utf-8',
-  Vary: 'Accept-Encoding, Accept-Language',
+  Vary: 'Accept-Language, Accept-Encoding',
 };
 
 const pageQuerySchema = z.object({
@@ -78,7 +78,7 @@ function selectLanguage(request: Request): PageLanguage {
 
 type Bodies = Record<PageLanguage | 'json', EncodedBody>;
 
-export function createAccuracyRouter(clock: Clock, repository: AccuracyRepository): Router {
+export function addAccuracyRoutes(app: IRouter, clock: Clock, repository: AccuracyRepository): void {
   const bodiesByPeriod = new LRUCache<EpochMs, Bodies>({
     // Evicting the previous period would abort a load that is still in progress.
     max: 2,
@@ -94,8 +94,7 @@ export function createAccuracyRouter(clock: Clock, repository: AccuracyRepositor
   const getBodies = (): Promise<Bodies> =>
     bodiesByPeriod.forceFetch(floorInstant(clock.getTime(), CACHE_PERIOD_MS));
 
-  return express
-    .Router()
+  app
     .use('/accuracy', setPageHeaders)
     .get('/accuracy', async (request, response) => {
       const bodies = await getBodies();

@@ -1,6 +1,6 @@
 import { ALERT_LEVELS, ALERT_PHENOMENA, ALERT_SOURCES, type AlertReport } from '@copriti/core/alerts';
 import compression from 'compression';
-import { Router } from 'express';
+import type { IRouter } from 'express';
 import { z } from 'zod';
 import type { ZodOpenApiPathsObject } from 'zod-openapi';
 import { parseInput } from '../http/parseInput';
@@ -60,8 +60,8 @@ export const alertPaths: ZodOpenApiPathsObject = {
   },
 };
 
-export function createAlertRouter(alertService: AlertService): Router {
-  return Router().get('/alerts', compression(), (request, response) => {
+export function addAlertRoutes(app: IRouter, alertService: AlertService): void {
+  app.get('/alerts', compression(), (request, response) => {
     response.json(alertService.getReport(parseInput(querySchema, request.query)));
   });
 }

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@copriti/core/time';
 import type { Feature, ServerContext } from '../feature';
-import { createAlertRouter } from './alertRoutes';
+import { addAlertRoutes } from './alertRoutes';
 import { type AlertService, createAlertService } from './alertService';
 import { createBulletinSource } from './bulletin/bulletinSource';
 import { parseWarnings } from './meteoalarm/parseWarnings';
@@ -26,7 +26,7 @@ export function createAlertsFeature(context: ServerContext): AlertsFeature {
 
   return {
     alertService,
-    router: createAlertRouter(alertService),
+    addRoutes: (app) => addAlertRoutes(app, alertService),
     jobs: [
       { name: 'ingestBulletin', intervalMs: POLL_INTERVAL_MS, run: bulletinSource.refreshBulletin },
       { name: 'ingestMeteoalarm', intervalMs: POLL_INTERVAL_MS, run: refreshWarnings },

@@ -2,19 +2,19 @@ import { SECOND_MS } from '@copriti/core/time';
 import type { Feature, ServerContext } from '../feature';
 import { createFeedbackMailer } from './feedbackMailer';
 import { createFeedbackRepository } from './feedbackRepository';
-import { createFeedbackRouter } from './feedbackRoutes';
+import { addFeedbackRoutes } from './feedbackRoutes';
 
 const POLL_INTERVAL_MS = 10 * SECOND_MS;
 
 export function createFeedbackFeature(context: ServerContext): Feature {
   const { config, database, clock, logger } = context;
   const repository = createFeedbackRepository(database);
-  const router = createFeedbackRouter(context, repository);
+  const addRoutes: Feature['addRoutes'] = (app) => addFeedbackRoutes(app, context, repository);
 
   const { SMTP_URL: smtpUrl, FEEDBACK_RECIPIENT: recipient } = config;
   if (!smtpUrl || !recipient) {
     logger.warn('SMTP_URL is not set: feedback is stored, but forwarding is off');
-    return { router };
+    return { addRoutes };
   }
 
   const mailer = createFeedbackMailer({ smtpUrl, recipient, sender: config.FEEDBACK_SENDER ?? recipient });
@@ -28,5 +28,8 @@ export function createFeedbackFeature(context: ServerContext): Feature {
     }
   }
 
-  return { router, jobs: [{ name: 'forwardFeedback', intervalMs: POLL_INTERVAL_MS, run: forwardFeedback }] };
+  return {
+    addRoutes,
+    jobs: [{ name: 'forwardFeedback', intervalMs: POLL_INTERVAL_MS, run: forwardFeedback }],
+  };
 }

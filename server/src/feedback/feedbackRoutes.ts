@@ -7,7 +7,7 @@ import {
   normalizeFeedback,
 } from '@copriti/core/feedback';
 import { HOUR_MS } from '@copriti/core/time';
-import { json, Router } from 'express';
+import { json, type IRouter } from 'express';
 import { z } from 'zod';
 import type { ZodOpenApiPathsObject } from 'zod-openapi';
 import type { ServerContext } from '../feature';
@@ -55,11 +55,12 @@ export const feedbackPaths: ZodOpenApiPathsObject = {
   },
 };
 
-export function createFeedbackRouter(
+export function addFeedbackRoutes(
+  app: IRouter,
   { config, clock }: ServerContext,
   repository: FeedbackRepository,
-): Router {
-  return Router().post(
+): void {
+  app.post(
     '/feedback',
     limitRequestRate(config.CLIENT_FEEDBACK_PER_HOUR, HOUR_MS),
     json({ limit: MAX_BODY_SIZE }),

@@ -3,11 +3,11 @@ import { HOUR_MS } from '@copriti/core/time';
 import type { Feature, ServerContext } from '../feature';
 import { createCacheRepository } from './cache/cacheRepository';
 import type { CellCache } from './cache/cellCache';
-import { createForecastRouter } from './forecastRoutes';
+import { addForecastRoutes } from './forecastRoutes';
 import { createForecastService, type ForecastService } from './forecastService';
 import { createModelSource, type ModelSource } from './quota/modelSource';
 import { createSummaryCache } from './summaries/summaryCache';
-import { createSummaryRouter } from './summaries/summaryRoutes';
+import { addSummaryRoutes } from './summaries/summaryRoutes';
 
 interface ForecastFeature extends Feature {
   forecastService: ForecastService;
@@ -25,7 +25,10 @@ export function createForecastFeature(context: ServerContext): ForecastFeature {
     forecastService,
     summaryCache,
     modelSource,
-    router: createForecastRouter(forecastService).use(createSummaryRouter(summaryCache)),
+    addRoutes(app) {
+      addForecastRoutes(app, forecastService);
+      addSummaryRoutes(app, summaryCache);
+    },
     jobs: [
       {
         name: 'pruneForecastCache',

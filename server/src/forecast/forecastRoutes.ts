@@ -1,4 +1,4 @@
-import { Router } from 'express';
+import type { IRouter } from 'express';
 import type { ZodOpenApiPathsObject } from 'zod-openapi';
 import { parseInput } from '../http/parseInput';
 import { getClientKey } from '../http/rateLimit';
@@ -23,8 +23,8 @@ export const forecastPaths: ZodOpenApiPathsObject = {
   },
 };
 
-export function createForecastRouter(forecastService: ForecastService): Router {
-  return Router().get('/forecast', async (request, response) => {
+export function addForecastRoutes(app: IRouter, forecastService: ForecastService): void {
+  app.get('/forecast', async (request, response) => {
     const { lat, lon, elevationM } = parseInput(forecastPointQuerySchema, request.query);
     const forecast = await forecastService.getForecast(lat, lon, elevationM, {
       kind: 'user',

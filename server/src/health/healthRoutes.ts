@@ -1,5 +1,5 @@
 import { type EpochMs, SECOND_MS } from '@copriti/core/time';
-import { Router } from 'express';
+import type { IRouter } from 'express';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { ZodOpenApiPathsObject } from 'zod-openapi';
@@ -39,11 +39,12 @@ function toAgesInSeconds(times: Record<string, EpochMs | null>, now: EpochMs): R
   );
 }
 
-export function createHealthRouter(
+export function addHealthRoutes(
+  app: IRouter,
   { database, clock, logger }: ServerContext,
   features: Feature[],
   jobRunner: JobRunner,
-): Router {
+): void {
   async function getHealth(): Promise<Health> {
     const now = clock.getTime();
     const jobAgeSeconds = toAgesInSeconds(jobRunner.getLastSuccessTimes(), now);
@@ -58,7 +59,7 @@ export function createHealthRouter(
     }
   }
 
-  return Router().get('/health', async (_request, response) => {
+  app.get('/health', async (_request, response) => {
     const health = await getHealth();
     response.status(health.database === 'up' ? 200 : 503).json(health);
   });

@@ -1,14 +1,14 @@
 import { MINUTE_MS } from '@copriti/core/time';
-import express, { type Express, type Router } from 'express';
+import express, { type Express } from 'express';
 import { xContentTypeOptions } from 'helmet';
-import type { ServerContext } from '../feature';
+import type { Feature, ServerContext } from '../feature';
 import { createErrorHandler } from './errorHandler';
 import { HttpError } from './HttpError';
 import { logRequests } from './logRequests';
 import { limitRequestRate } from './rateLimit';
 
 /** A route that reads a body adds `express.json` with its own size limit. */
-export function createApp(routers: Router[], { config, logger }: ServerContext): Express {
+export function createApp({ config, logger }: ServerContext, addRoutes: Feature['addRoutes']): Express {
   const app = express();
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
   app.disable('x-powered-by');
@@ -16,7 +16,7 @@ export function createApp(routers: Router[], { config, logger }: ServerContext):
   // The rest of helmet concerns browsers, so only the accuracy page adds it.
   app.use(xContentTypeOptions());
   app.use(limitRequestRate(config.CLIENT_REQUESTS_PER_MINUTE, MINUTE_MS));
-  app.use(routers);
+  addRoutes(app);
   app.use((request) => {
     throw new HttpError(404, `No route for ${request.method} ${request.path}`);
   });

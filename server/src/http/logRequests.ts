@@ -5,13 +5,12 @@ import type { Logger } from 'pino';
 export function logRequests(logger: Logger): RequestHandler {
   return (request, response, next) => {
     const startTime = performance.now();
-    response.on('finish', () => {
+    response.on('close', () => {
       const durationMs = Math.round(performance.now() - startTime);
       const route = (request.route as IRoute | undefined)?.path;
-      logger.info(
-        { method: request.method, route, status: response.statusCode, durationMs },
-        'request completed',
-      );
+      // A client that left early got no status.
+      const status = response.headersSent ? response.statusCode : null;
+      logger.info({ method: request.method, route, status, durationMs }, 'request completed');
     });
     next();
   };

@@ -10,7 +10,7 @@ import { createModelRainJob } from './rainSoon/modelRainJob';
 import { createRadarRainJob } from './rainSoon/radarRainJob';
 import { createScheduledPushJobs } from './scheduled/scheduledPushJobs';
 import { createSubscriptionRepository } from './subscriptions/subscriptionRepository';
-import { createSubscriptionRouter } from './subscriptions/subscriptionRoutes';
+import { addSubscriptionRoutes } from './subscriptions/subscriptionRoutes';
 
 /** The app renews its subscription at every launch, and FCM expires a token after this long without use. */
 const MAX_SUBSCRIPTION_AGE_MS = 270 * DAY_MS;
@@ -19,7 +19,8 @@ export function createNotificationsFeature(context: ServerContext, services: Wea
   const { config, database, clock, logger } = context;
   const subscriptionRepository = createSubscriptionRepository(database);
   const outbox = createOutbox(context);
-  const router = createSubscriptionRouter(context, subscriptionRepository);
+  const addRoutes: Feature['addRoutes'] = (app) =>
+    addSubscriptionRoutes(app, context, subscriptionRepository);
   const pruneJobs: Job[] = [
     { name: 'pruneOutbox', intervalMs: MINUTE_MS, run: outbox.releaseExpiredKeys },
     {
@@ -31,13 +32,13 @@ export function createNotificationsFeature(context: ServerContext, services: Wea
 
   if (!config.PUSH_RELAY_URL) {
     logger.warn('PUSH_RELAY_URL is not set: push notifications are off');
-    return { router, jobs: pruneJobs };
+    return { addRoutes, jobs: pruneJobs };
   }
 
   const pushContext = { ...context, ...services, subscriptionRepository, outbox };
   const sender = createGorushSender(config.PUSH_RELAY_URL, context);
   return {
-    router,
+    addRoutes,
     jobs: [
       createAlertPushJob(pushContext),
       createRadarRainJob(pushContext),

@@ -1,6 +1,6 @@
 import type { Nowcast } from '@copriti/core/nowcast';
 import { type Clock, toIsoInstant } from '@copriti/core/time';
-import { Router } from 'express';
+import type { IRouter } from 'express';
 import { z } from 'zod';
 import type { ZodOpenApiPathsObject } from 'zod-openapi';
 import type { ForecastService } from '../forecast/forecastService';
@@ -46,11 +46,12 @@ export const nowcastPaths: ZodOpenApiPathsObject = {
   },
 };
 
-export function createNowcastRouter(
+export function addNowcastRoutes(
+  app: IRouter,
   clock: Clock,
   radarService: RadarService,
   forecastService: ForecastService,
-): Router {
+): void {
   async function getNowcast(query: z.output<typeof querySchema>, clientKey: string): Promise<Nowcast> {
     const now = clock.getTime();
     const snapshot = radarService.getSnapshot();
@@ -72,7 +73,7 @@ export function createNowcastRouter(
     );
   }
 
-  return Router().get('/nowcast', async (request, response) => {
+  app.get('/nowcast', async (request, response) => {
     response.json(await getNowcast(parseInput(querySchema, request.query), getClientKey(request)));
   });
 }

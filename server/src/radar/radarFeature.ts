@@ -3,7 +3,7 @@ import type { Feature, ServerContext } from '../feature';
 import type { ForecastService } from '../forecast/forecastService';
 import type { NowcastTask } from '../workers/nowcast';
 import type { RadarFrame } from './extrapolation/types';
-import { createNowcastRouter } from './nowcastRoutes';
+import { addNowcastRoutes } from './nowcastRoutes';
 import { createRadarService, type RadarService } from './radarService';
 
 interface RadarFeature extends Feature {
@@ -17,7 +17,7 @@ export function createRadarFeature(context: ServerContext, forecastService: Fore
 
   return {
     radarService,
-    router: createNowcastRouter(context.clock, radarService, forecastService),
+    addRoutes: (app) => addNowcastRoutes(app, context.clock, radarService, forecastService),
     jobs: [{ name: 'ingestRadar', intervalMs: MINUTE_MS, run: radarService.refreshSnapshot }],
     getSourceTimes: () => Promise.resolve({ radar: radarService.getSnapshot()?.observedAt ?? null }),
     close: () => workerPool.destroy(),

@@ -1,6 +1,7 @@
 import { isRadarStale } from '@copriti/core/radar';
 import { type Clock, toIsoInstant } from '@copriti/core/time';
-import { Router } from 'express';
+import type { IRouter } from 'express';
+import { LRUCache } from 'lru-cache';
 import type { ZodOpenApiPathsObject } from 'zod-openapi';
 import { HttpError } from '../http/HttpError';
 import { parseInput } from '../http/parseInput';
@@ -9,6 +10,8 @@ import type { FrameRepository } from './frameRepository';
 import { imageParamsSchema, type RadarFrames, radarFramesSchema } from './frameSchema';
 import { IMAGE_BOUNDS } from './imageProjection';
 
+/** Holds the current list of frames and the one before it. */
+const MAX_MEMORY_IMAGE_COUNT = 100;
 const IMAGE_HEADERS = {
   'Content-Type': 'image/png',
   'Cache-Control': 'public, max-age=86400, immutable',
@@ -43,7 +46,9 @@ export const radarFramePaths: ZodOpenApiPathsObject = {
   },
 };
 
-export function createFrameRouter(clock: Clock, repository: FrameRepository): Router {
+export function addFrameRoutes(app: IRouter, clock: Clock, repository: FrameRepository): void {
+  const imagesByHash = new LRUCache<string, Buffer>({ max: MAX_MEMORY_IMAGE_COUNT });
+
   async function getRadarFrames(): Promise<RadarFrames> {
     const observedAt = await repository.getNewestObservationTime();
     if (observedAt === null || isRadarStale(observedAt, clock.getTime())) {
@@ -61,14 +66,15 @@ export function createFrameRouter(clock: Clock, repository: FrameRepository): Ro
     };
   }
 
-  return Router()
+  app
     .get('/radar/frames', async (_request, response) => {
       response.json(await getRadarFrames());
     })
     .get('/radar/frames/:imageHash.png', async (request, response) => {
       const { imageHash } = parseInput(imageParamsSchema, request.params);
-      const image = await repository.readImage(imageHash);
+      const image = imagesByHash.get(imageHash) ?? (await repository.readImage(imageHash));
       if (!image) throw new HttpError(404, `No radar image has imageHash ${imageHash}`);
-      response.set(IMAGE_HEADERS).send(image);
+      imagesByHash.set(imageHash, image);
+      response.set({ ...IMAGE_HEADERS, ETag: `"${imageHash}"` }).send(image);
     });
 }

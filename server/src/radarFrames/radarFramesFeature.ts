@@ -1,7 +1,7 @@
 import type { Feature, ServerContext } from '../feature';
 import type { RadarService } from '../radar/radarService';
 import { createFrameRepository } from './frameRepository';
-import { createFrameRouter } from './frameRoutes';
+import { addFrameRoutes } from './frameRoutes';
 import { createRenderJob } from './renderJob';
 
 /** Has its own job and worker thread, so that neither ingestion nor the rain-soon check waits for an image. */
@@ -11,7 +11,7 @@ export function createRadarFramesFeature(context: ServerContext, radarService: R
   workerPool.on('error', (error) => context.logger.error({ err: error }, 'radarFrames worker failed'));
 
   return {
-    router: createFrameRouter(context.clock, repository),
+    addRoutes: (app) => addFrameRoutes(app, context.clock, repository),
     jobs: [createRenderJob(radarService, repository, (ratesMmH) => workerPool.run(ratesMmH))],
     close: () => workerPool.destroy(),
   };

@@ -1,6 +1,6 @@
 import { type ForecastSummary, MAX_SUMMARY_POINT_COUNT } from '@copriti/core/forecast';
 import compression from 'compression';
-import { json, Router } from 'express';
+import { json, type IRouter } from 'express';
 import { z } from 'zod';
 import type { ZodOpenApiPathsObject } from 'zod-openapi';
 import type { CellCache } from '../cache/cellCache';
@@ -33,20 +33,15 @@ export const summaryPaths: ZodOpenApiPathsObject = {
   },
 };
 
-export function createSummaryRouter(summaryCache: CellCache<ForecastSummary>): Router {
-  return Router().post(
-    '/forecast/summaries',
-    json({ limit: '32kb' }),
-    compression(),
-    async (request, response) => {
-      const { points } = parseInput(requestSchema, request.body);
-      const summaries = await summaryCache.getValues(points, {
-        kind: 'user',
-        clientKey: getClientKey(request),
-      });
-      response.json({ summaries: summaries.map((summary) => summary ?? null) } satisfies z.output<
-        typeof responseSchema
-      >);
-    },
-  );
+export function addSummaryRoutes(app: IRouter, summaryCache: CellCache<ForecastSummary>): void {
+  app.post('/forecast/summaries', json({ limit: '32kb' }), compression(), async (request, response) => {
+    const { points } = parseInput(requestSchema, request.body);
+    const summaries = await summaryCache.getValues(points, {
+      kind: 'user',
+      clientKey: getClientKey(request),
+    });
+    response.json({ summaries: summaries.map((summary) => summary ?? null) } satisfies z.output<
+      typeof responseSchema
+    >);
+  });
 }

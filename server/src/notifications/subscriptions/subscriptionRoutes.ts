@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@copriti/core/time';
-import { json, Router } from 'express';
+import { json, type IRouter } from 'express';
 import type { ZodOpenApiPathsObject } from 'zod-openapi';
 import type { ServerContext } from '../../feature';
 import { parseInput } from '../../http/parseInput';
@@ -34,10 +34,11 @@ export const subscriptionPaths: ZodOpenApiPathsObject = {
   },
 };
 
-export function createSubscriptionRouter(
+export function addSubscriptionRoutes(
+  app: IRouter,
   { config, clock }: ServerContext,
   repository: SubscriptionRepository,
-): Router {
+): void {
   const parseJson = json({ limit: MAX_BODY_SIZE });
   const { chargeClient } = createClientAllowance(
     config.CLIENT_SUBSCRIPTIONS_PER_HOUR,
@@ -45,7 +46,7 @@ export function createSubscriptionRouter(
     'Hourly limit of new subscriptions exceeded',
   );
 
-  return Router()
+  app
     .put('/subscription', parseJson, async (request, response) => {
       const subscription = parseInput(subscriptionSchema, request.body);
       if (!(await repository.hasSubscription(subscription.pushToken)))
