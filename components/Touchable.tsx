@@ -1,7 +1,7 @@
-import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET_SIZE } from '@/theme';
+import { playHaptic } from './playHaptic';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   'aria-label': string;
@@ -12,7 +12,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 /** Everything that can be tapped: a labelled touch target with a light haptic and a pressed state. */
 export function Touchable({ onPress, style, ...props }: TouchableProps): ReactNode {
   function handlePress(): void {
-    void selectionAsync();
+    playHaptic();
     onPress();
   }
 

@@ -1,4 +1,3 @@
-import { selectionAsync } from 'expo-haptics';
 import { useIsFocused, useRouter } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { IconButtonProps } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { ViewSwitcher } from '@/components/ViewSwitcher';
+import { playHaptic } from '@/components/playHaptic';
 import { SCREEN_PADDING } from '@/theme';
 import { usePlace } from '../places/usePlace';
 import { useSelectedTown } from '../places/useUserTowns';
@@ -45,7 +45,7 @@ export function MapScreen({ view, placeId }: MapScreenProps): ReactNode {
   }
 
   function handleMarkerPress(id: string): void {
-    void selectionAsync();
+    playHaptic();
     openPlace(id);
   }
 

@@ -1,9 +1,9 @@
 import type { Place } from '@copriti/core/places';
-import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { Icon } from '@/components/Icon';
+import { playHaptic } from '@/components/playHaptic';
 import { useTheme } from '@/contexts/ThemeContext';
 import { SPACING } from '@/theme';
 import { TownWeatherRow } from './TownWeatherRow';
@@ -15,7 +15,7 @@ export function DraggableTownRow({ town, isDraggable }: { town: Place; isDraggab
   if (!isDraggable) return <TownWeatherRow town={town} />;
 
   function startDrag(): void {
-    void selectionAsync();
+    playHaptic();
     drag();
   }
 

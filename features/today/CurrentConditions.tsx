@@ -72,5 +72,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end' },
   values: { flex: 1 },
   temperatureRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 2 },
-  temperature: { letterSpacing: -3 },
+  // iOS clips the degree sign in a line shorter than the font's own; the margin takes the extra height back.
+  temperature: { letterSpacing: -3, lineHeight: 94, marginVertical: -7 },
 });

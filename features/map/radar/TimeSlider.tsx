@@ -1,11 +1,11 @@
 import { type EpochMs, HOUR_MS } from '@copriti/core/time';
-import { selectionAsync } from 'expo-haptics';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Circle, Line, Svg } from 'react-native-svg';
 import { Text } from '@/components/Text';
+import { playHaptic } from '@/components/playHaptic';
 import { useTheme } from '@/contexts/ThemeContext';
 import { findNearestFrame, type RadarFrame } from './radarFrames';
 import type { Playback } from './usePlayback';
@@ -35,7 +35,7 @@ export function TimeSlider({ playback, valueText }: { playback: Playback; valueT
 
   function selectFrame(nextFrame: RadarFrame | undefined): void {
     if (!nextFrame || (nextFrame === frame && !playback.isPlaying)) return;
-    void selectionAsync();
+    playHaptic();
     playback.selectFrame(nextFrame);
   }
 
