@@ -1,4 +1,4 @@
-const { name, slug, scheme, userInterfaceStyle } = require('../app.json').expo;
+const { name, slug, scheme, userInterfaceStyle, android, ios } = require('../app.json').expo;
 
 // Native projects are built from the root; this project only serves the dev entry, also to a browser.
 module.exports = {
@@ -6,6 +6,9 @@ module.exports = {
   slug,
   scheme,
   userInterfaceStyle,
+  // Expo announces Metro to the development build, and opens that build, by these identifiers.
+  android: { package: android.package },
+  ios: { bundleIdentifier: ios.bundleIdentifier },
   platforms: ['android', 'ios', 'web'],
   web: { output: 'single' },
 };
