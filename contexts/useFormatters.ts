@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from './NowContext';
 import { useSettings } from './useSettings';
 
-export interface Formatters {
+interface Formatters {
   formatTemperature: (tempC: number) => string;
   formatSpeed: (speedKmh: number) => string;
   formatSky: (weatherCode: number) => string;

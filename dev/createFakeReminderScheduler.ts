@@ -1,32 +1,18 @@
 import type { Reminder, ReminderScheduler } from '@/services/reminders/ReminderScheduler';
+import { createFakeTaps, type FakeTaps } from './createFakeTaps';
 
-interface FakeReminderScheduler extends ReminderScheduler {
+interface FakeReminderScheduler extends ReminderScheduler, Pick<FakeTaps<number>, 'fireTap'> {
   listReminders(): readonly Reminder[];
-  /** Before the app has started, this is the tap that launches it. */
-  fireTap(planId: number): void;
 }
 
 /** Records reminders and delivers none. */
 export function createFakeReminderScheduler(): FakeReminderScheduler {
   let currentReminders: readonly Reminder[] = [];
-  let tapHandler: ((planId: number) => void) | null = null;
-  const pendingPlanIds: number[] = [];
-
   return {
+    ...createFakeTaps<number>(),
     listReminders: () => currentReminders,
     async replaceReminders(reminders) {
       currentReminders = reminders;
-    },
-    onTap(handler) {
-      tapHandler = handler;
-      pendingPlanIds.splice(0).forEach((planId) => handler(planId));
-      return () => {
-        tapHandler = null;
-      };
-    },
-    fireTap(planId) {
-      if (tapHandler) tapHandler(planId);
-      else pendingPlanIds.push(planId);
     },
   };
 }

@@ -8,18 +8,17 @@ import type {
 import { createSubscriptionWriter } from '@/services/push/subscriptionWriter';
 import type { KeyValueStorage } from '@/services/settings/settingsStore';
 import type { PushData } from '@copriti/core/notifications';
+import { createFakeTaps, type FakeTaps } from '../createFakeTaps';
 
 export const FAKE_PUSH_TOKEN = 'fake-push-token';
 const PERMISSION_KEY = 'dev.pushPermission';
 
-export interface FakePushGateway extends PushGateway {
+interface FakePushGateway extends PushGateway, Pick<FakeTaps<PushData>, 'fireTap'> {
   calls: { method: keyof PushGateway; argument?: unknown }[];
   /** Acts as a change in the system settings. */
   setPermission(permission: PushPermission): Promise<void>;
   rotateToken(pushToken: string): void;
   firePush(push: ReceivedPush): void;
-  /** Before the app has started, this is the tap that launches it. */
-  fireTap(data: PushData): void;
 }
 
 function addHandler<Handler>(handlers: Set<Handler>, handler: Handler): () => void {
@@ -36,10 +35,8 @@ export function createFakePushGateway(
   const calls: FakePushGateway['calls'] = [];
   const tokenHandlers = new Set<(pushToken: string) => void>();
   const receiveHandlers = new Set<(push: ReceivedPush) => void>();
-  const tapHandlers = new Set<(data: PushData) => void>();
   const writeSubscription = createSubscriptionWriter(api, storage, register);
   let pushToken = FAKE_PUSH_TOKEN;
-  let launchData: PushData | null = null;
 
   async function register(): Promise<PushRegistration> {
     calls.push({ method: 'register' });
@@ -55,6 +52,7 @@ export function createFakePushGateway(
   }
 
   return {
+    ...createFakeTaps<PushData>(),
     calls,
     register,
     getPermission,
@@ -72,19 +70,10 @@ export function createFakePushGateway(
     },
     onTokenChange: (handler) => addHandler(tokenHandlers, handler),
     onReceive: (handler) => addHandler(receiveHandlers, handler),
-    onTap(handler) {
-      if (launchData) handler(launchData);
-      launchData = null;
-      return addHandler(tapHandlers, handler);
-    },
     rotateToken(newToken) {
       pushToken = newToken;
       tokenHandlers.forEach((handler) => handler(newToken));
     },
     firePush: (push) => receiveHandlers.forEach((handler) => handler(push)),
-    fireTap(data) {
-      if (tapHandlers.size === 0) launchData = data;
-      tapHandlers.forEach((handler) => handler(data));
-    },
   };
 }

@@ -6,7 +6,7 @@ export const REQUEST_TIMEOUT_MS = 8 * SECOND_MS;
 
 export type ApiClient = Client<paths>;
 export type ApiSchemas = components['schemas'];
-export type SendRequest = (request: Request, options: { signal: AbortSignal }) => Promise<Response>;
+type SendRequest = (request: Request, options: { signal: AbortSignal }) => Promise<Response>;
 
 export function createApiClient(baseUrl: string, sendRequest: SendRequest): ApiClient {
   return createClient<paths>({

@@ -1,17 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { Asset } from 'expo-asset';
-import { File } from 'expo-file-system';
 import { type ReactNode, useImperativeHandle, useReducer, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
+import { getAssetFile } from '../getAssetFile';
 import type { PageViewProps } from './PageView';
-
-/** A page that is passed as text needs no file access, and loads alike in debug and release builds. */
-async function readAssetText(assetId: number): Promise<string> {
-  const { localUri, name } = await Asset.fromModule(assetId).downloadAsync();
-  if (localUri === null) throw new Error(`Asset ${name} has no localUri`);
-  return new File(localUri).text();
-}
 
 export function DevicePageView({ assetId, ref, onMessage }: PageViewProps): ReactNode {
   const webViewRef = useRef<WebView>(null);
@@ -19,7 +11,8 @@ export function DevicePageView({ assetId, ref, onMessage }: PageViewProps): Reac
   const [webViewKey, replaceWebView] = useReducer((key: number) => key + 1, 0);
   const { data: source } = useQuery({
     queryKey: ['pageSource', assetId],
-    queryFn: async () => ({ html: await readAssetText(assetId) }),
+    // A page that is passed as text needs no file access, and loads alike in debug and release builds.
+    queryFn: async () => ({ html: await (await getAssetFile(assetId)).text() }),
     throwOnError: true,
   });
 

@@ -13,6 +13,7 @@ import outfit4 from '@/assets/widget/outfit-4.png';
 import outfit5 from '@/assets/widget/outfit-5.png';
 import umbrellaDark from '@/assets/widget/umbrella-dark.png';
 import umbrellaLight from '@/assets/widget/umbrella-light.png';
+import { getAssetFile } from '@/services/getAssetFile';
 import type { ColorScheme } from '@/theme';
 
 const OUTFIT_ASSET_IDS = { 1: outfit1, 2: outfit2, 3: outfit3, 4: outfit4, 5: outfit5 };
@@ -41,9 +42,8 @@ export async function copyMissingLayers(): Promise<number> {
     .filter((assetId) => !getSharedFile(assetId).exists);
 
   for (const assetId of missingAssetIds) {
-    const { localUri, name } = await Asset.fromModule(assetId).downloadAsync();
-    if (!localUri) throw new Error(`The asset ${name} has no localUri after its download`);
-    await new File(localUri).copy(getSharedFile(assetId), { overwrite: true });
+    const assetFile = await getAssetFile(assetId);
+    await assetFile.copy(getSharedFile(assetId), { overwrite: true });
   }
   return missingAssetIds.length;
 }
