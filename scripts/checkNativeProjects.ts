@@ -1,4 +1,4 @@
-// Generates the Android and iOS projects in a temporary directory, and fails unless both contain the widget.
+// Generates the Android and iOS projects in a temporary directory, and checks what the config plugins wrote.
 import { execSync } from 'node:child_process';
 import { copyFileSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -19,7 +19,10 @@ const EXPECTED_CONTENTS: Record<string, string[]> = {
   [`${ANDROID_SOURCE_DIRECTORY}/AndroidManifest.xml`]: [
     `<receiver android:name=".widget.${WIDGET_NAME}"`,
     `<data android:scheme="${urlScheme}"`,
+    '"android.permission.ACCESS_COARSE_LOCATION"/>',
+    '"firebase_messaging_auto_init_enabled" android:value="false"',
   ],
+  [`${ANDROID_SOURCE_DIRECTORY}/res/values/strings.xml`]: ['supportsRTL" translatable="false">false'],
   [`${ANDROID_SOURCE_DIRECTORY}/java/it/copriti/app/widget/${WIDGET_NAME}.java`]: [
     'extends RNWidgetProvider',
   ],
@@ -32,7 +35,9 @@ const EXPECTED_CONTENTS: Record<string, string[]> = {
   'ios/Podfile': ['ExpoWidgetsTarget'],
   [`ios/ExpoWidgetsTarget/${WIDGET_NAME}.swift`]: ['.systemMedium', '.contentMarginsDisabled()'],
   'ios/ExpoWidgetsTarget/ExpoWidgetsTarget.entitlements': [APP_GROUP],
-  'ios/Copriti/Copriti.entitlements': [APP_GROUP],
+  'ios/Copriti/Copriti.entitlements': [APP_GROUP, 'aps-environment'],
+  'ios/Copriti/PrivacyInfo.xcprivacy': ['NSPrivacyCollectedDataTypeCoarseLocation'],
+  'ios/Copriti/Supporting/it.lproj/InfoPlist.strings': ['NSLocationWhenInUseUsageDescription'],
   'ios/Copriti/Info.plist': [
     APP_GROUP,
     'BGTaskSchedulerPermittedIdentifiers',
@@ -53,7 +58,7 @@ try {
     const missingText = expectedTexts.find((text) => !content.includes(text));
     if (missingText) throw new Error(`${filePath} does not contain ${missingText}`);
   }
-  console.log(`The Android and iOS projects both contain ${WIDGET_NAME}`);
+  console.log('The Android and iOS projects contain the widget, the permissions and the entitlements');
 } finally {
   rmSync(projectDirectory, { recursive: true });
 }
