@@ -35,7 +35,11 @@ const { result } = concurrently(
       env: { EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_DEV_SERVER_PORT: serverPort },
     },
   ],
-  { killOthersOn: ['failure', 'success'], additionalArguments: process.argv.slice(2) },
+  {
+    killOthersOn: ['failure', 'success'],
+    successCondition: 'first',
+    additionalArguments: process.argv.slice(2),
+  },
 );
 result.catch(() => {
   process.exitCode = 1;
