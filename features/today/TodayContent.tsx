@@ -47,8 +47,8 @@ export function TodayContent({ place }: { place: Place }): ReactNode {
   const { conditions, advice, day, currentHour, hours } = today;
   return (
     <ScrollContent isRefreshable>
-      <AlertBanner place={place} />
       <StaleDataNotice query={forecastQuery} />
+      <AlertBanner place={place} />
       <CurrentConditions hour={currentHour} day={day} advice={advice} />
       <Text testID="advice-sentence" variant="headline">
         {renderAdviceSentence(advice, settings)}
