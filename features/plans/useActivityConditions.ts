@@ -5,6 +5,7 @@ import { useNow } from '@/contexts/NowContext';
 import type { CachedQuery } from '@/contexts/useCachedQuery';
 import { useAlerts } from '../alerts/useAlerts';
 import { useForecast } from '../forecast/useForecast';
+import { getRadarConditions } from '../nowcast/rainOutlook';
 import { useRainOutlook } from '../nowcast/useRainOutlook';
 
 interface ActivityConditionsQuery {
@@ -17,7 +18,7 @@ export function useActivityConditions(place: Place): ActivityConditionsQuery {
   const now = useNow();
   const forecastQuery = useForecast(place);
   const alerts = useAlerts(place);
-  const imminentRain = useRainOutlook(place)?.imminentRain;
+  const radar = getRadarConditions(useRainOutlook(place), now);
   const { entry } = forecastQuery;
-  return { forecastQuery, conditions: entry && { forecast: entry.data, now, alerts, imminentRain } };
+  return { forecastQuery, conditions: entry && { forecast: entry.data, alerts, ...radar } };
 }
