@@ -1,6 +1,13 @@
 import { type Forecast, FORECAST_DAY_COUNT, getHoursBetween } from '@copriti/core/forecast';
 import type { ForecastPoint } from '@copriti/core/places';
-import { addDays, type CalendarDate, getRomeDate, getRomeInstant, HOUR_MS } from '@copriti/core/time';
+import {
+  addDays,
+  type CalendarDate,
+  type EpochMs,
+  getRomeDate,
+  getRomeInstant,
+  HOUR_MS,
+} from '@copriti/core/time';
 import type { ServerContext } from '../feature';
 import { HttpError } from '../http/HttpError';
 import { blendForecast } from './blend/blendForecast';
@@ -21,14 +28,15 @@ export interface ForecastService {
   getCachedForecast: (point: ForecastPoint) => Promise<Forecast | undefined>;
 }
 
-function selectWeek(forecast: Forecast, today: CalendarDate): Forecast {
+/** `undefined` when `forecast` has no day left. */
+function selectWeek(forecast: Forecast, today: CalendarDate): Forecast | undefined {
   const endDate = addDays(today, FORECAST_DAY_COUNT);
+  const days = forecast.days.filter((day) => day.date >= today && day.date < endDate);
+  if (days.length === 0) return undefined;
+
   const start = getRomeInstant(today, '00:00') - PAST_HOUR_COUNT * HOUR_MS;
-  return {
-    fetchedAt: forecast.fetchedAt,
-    hours: getHoursBetween(forecast.hours, start, getRomeInstant(endDate, '00:00')),
-    days: forecast.days.filter((day) => day.date >= today && day.date < endDate),
-  };
+  const hours = getHoursBetween(forecast.hours, start, getRomeInstant(endDate, '00:00'));
+  return { fetchedAt: forecast.fetchedAt, hours, days };
 }
 
 export function createForecastService(context: ServerContext, modelSource: ModelSource): ForecastService {
@@ -58,18 +66,17 @@ export function createForecastService(context: ServerContext, modelSource: Model
     extendedMaxAgeMs: 6 * HOUR_MS,
     fetchValues: fetchForecasts,
   });
-  const selectedWeeks = new WeakMap<Forecast, Forecast>();
+  const selectedWeeks = new WeakMap<Forecast, { week: Forecast | undefined; expiresAt: EpochMs }>();
 
-  /** `undefined` when `forecast` has no day left. */
   function getCurrentWeek(forecast: Forecast | undefined): Forecast | undefined {
     if (!forecast) return undefined;
-    const today = getRomeDate(clock.getTime());
-    const previousWeek = selectedWeeks.get(forecast);
-    if (previousWeek?.days[0]?.date === today) return previousWeek;
+    const selection = selectedWeeks.get(forecast);
+    if (selection && clock.getTime() < selection.expiresAt) return selection.week;
 
+    const today = getRomeDate(clock.getTime());
     const week = selectWeek(forecast, today);
-    selectedWeeks.set(forecast, week);
-    return week.days.length > 0 ? week : undefined;
+    selectedWeeks.set(forecast, { week, expiresAt: getRomeInstant(addDays(today, 1), '00:00') });
+    return week;
   }
 
   return {

@@ -1,6 +1,5 @@
 import { MINUTE_MS } from '@copriti/core/time';
 import express, { type Express } from 'express';
-import { xContentTypeOptions } from 'helmet';
 import type { Feature, ServerContext } from '../feature';
 import { createErrorHandler } from './errorHandler';
 import { HttpError } from './HttpError';
@@ -12,10 +11,7 @@ export function createApp({ config, logger }: ServerContext, addRoutes: Feature[
   const app = express();
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
   app.disable('x-powered-by');
-  app.use(logRequests(logger));
-  // The rest of helmet concerns browsers, so only the accuracy page adds it.
-  app.use(xContentTypeOptions());
-  app.use(limitRequestRate(config.CLIENT_REQUESTS_PER_MINUTE, MINUTE_MS));
+  app.use(logRequests(logger), limitRequestRate(config.CLIENT_REQUESTS_PER_MINUTE, MINUTE_MS));
   addRoutes(app);
   app.use((request) => {
     throw new HttpError(404, `No route for ${request.method} ${request.path}`);

@@ -25,6 +25,8 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     if (retryAfterMs !== undefined) response.set('Retry-After', String(Math.ceil(retryAfterMs / SECOND_MS)));
 
     const problem: Problem = { title: STATUS_CODES[status] ?? 'Error', status, detail: message };
+    // `detail` can quote the request.
+    response.set('X-Content-Type-Options', 'nosniff');
     response.status(status).type('application/problem+json').json(problem);
   };
 }

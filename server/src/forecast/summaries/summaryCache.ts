@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { ForecastSummary } from '@copriti/core/forecast';
 import { HOUR_MS } from '@copriti/core/time';
 import type { ServerContext } from '../../feature';
@@ -17,14 +18,15 @@ export function createSummaryCache(
     const request = { points: cells, models: context.config.SUMMARY_MODELS, variables: SKY_VARIABLES };
     const modelHoursByCell = await modelSource.fetchModelHours(request, requester);
     const fetchedAt = context.clock.getTime();
-    const entries = cells
-      .map(
-        (cell, index) =>
-          [cell.cacheKey, blendSummary(modelHoursByCell[index] ?? [], cell, fetchedAt)] as const,
-      )
-      .filter(([, summary]) => summary.days.length > 0);
-    if (entries.length === 0) throw new Error('Open-Meteo returned no complete day');
-    return new Map(entries);
+    const summaries = new Map<string, ForecastSummary>();
+    for (const [index, cell] of cells.entries()) {
+      const summary = blendSummary(modelHoursByCell[index] ?? [], cell, fetchedAt);
+      if (summary.days.length > 0) summaries.set(cell.cacheKey, summary);
+      // Blending a full request at once would hold up other requests for a third of a second.
+      await yieldToEventLoop();
+    }
+    if (summaries.size === 0) throw new Error('Open-Meteo returned no complete day');
+    return summaries;
   }
 
   return createCellCache(context, modelSource, {
