@@ -1,11 +1,13 @@
 // The built files in a process of their own, on the real clock.
 import { getRomeDate, systemClock } from '@copriti/core/time';
+import sharp from 'sharp';
 import supertest from 'supertest';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { dropDevDatabase, getDevDatabaseUrl } from '../dev/devDatabase';
 import { prepareProductionBuild, type ServerProcess, startServerProcess } from '../dev/productionServer';
 import { scenarioSchema } from '../dev/scenario';
 import { type StandIns, startStandIns } from '../dev/standIns/startStandIns';
+import { IMAGE_SIZE } from '../src/radarFrames/imageProjection';
 import { BOLOGNA, createSubscription } from './support/subscriptionFactory';
 
 const DATABASE_URL = getDevDatabaseUrl(`test_production_${process.pid}`);
@@ -58,7 +60,8 @@ it("serves the nowcast worker's output", async () => {
 it("serves the render worker's output", async () => {
   await expect.poll(() => getBody('/radar/frames'), POLL_OPTIONS).toHaveProperty('frames');
   const { frames } = await getBody('/radar/frames');
-  expect((await client.get(frames.at(-1).url)).type).toBe('image/png');
+  const image = await getBody(frames.at(-1).url);
+  expect(await sharp(image).metadata()).toMatchObject({ format: 'png', ...IMAGE_SIZE });
 });
 
 it('pushes an alert to the subscription', async () => {
@@ -73,6 +76,7 @@ it('serves DELETE /subscription', async () => {
   expect((await client.delete('/subscription').send({ pushToken: 'token-2' })).status).toBe(204);
 });
 
+// The download's own timeout is 60 seconds.
 it('exits with code 0 on SIGTERM while a download stalls', { timeout: 45_000 }, async () => {
   const stalledStandIns = await startScenarioStandIns({ faults: { bulletin: 'stall' } });
   onTestFinished(stalledStandIns.close);
