@@ -1,4 +1,5 @@
 import { createAlert, createAlertReport, createForecast, getTestTime } from '@copriti/core/testing';
+import { toIsoInstant } from '@copriti/core/time';
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { TestDeviceOptions } from '@/test/createTestDevice';
 import { PLACE_IDS } from '@/test/placeIds';
@@ -113,9 +114,15 @@ it('starts from tonight for stargazing after midnight', async () => {
   expect(await screen.findByLabelText('From, Tonight')).toBeOnTheScreen();
 });
 
-it('shows a yellow alert beside a good verdict', async () => {
-  await renderLaundryPlan('', {
-    routes: { 'GET /alerts': () => createAlertReport([createAlert({ level: 'yellow' })]) },
-  });
-  expect(await screen.findByTestId('alert-banner')).toBeOnTheScreen();
-});
+it.each([
+  { dayOffset: 0, expectedCount: 0 },
+  { dayOffset: 2, expectedCount: 1 },
+])(
+  'shows $expectedCount banners beside Saturday for an alert that ends in $dayOffset days',
+  async ({ dayOffset, expectedCount }) => {
+    const alert = createAlert({ level: 'yellow', validTo: toIsoInstant(getTestTime('18:00', dayOffset)) });
+    await renderLaundryPlan('', { routes: { 'GET /alerts': () => createAlertReport([alert]) } });
+    await screen.findByTestId('plan-headline');
+    expect(screen.queryAllByTestId('alert-banner')).toHaveLength(expectedCount);
+  },
+);

@@ -13,8 +13,8 @@ import { Text } from '@/components/Text';
 import { useNow } from '@/contexts/NowContext';
 import { useIsLargeText } from '@/contexts/useFontScale';
 import { useSettings } from '@/contexts/useSettings';
-import { AlertBanner } from '../alerts/AlertBanner';
 import { ForecastFooter } from '../forecast/ForecastFooter';
+import { DateRangeAlertBanner } from './DateRangeAlertBanner';
 import { GoodHoursChart } from './GoodHoursChart';
 import { PlanActions } from './PlanActions';
 import { PlanControls } from './PlanControls';
@@ -61,7 +61,8 @@ export function PlanResultScreen({ request, place }: { request: PlanRequest; pla
     );
   }
 
-  const { nextDate } = result;
+  const { bestDay, nextDate } = result;
+  const headlineRange = bestDay.bestHours ? { fromDate: bestDay.date, toDate: bestDay.date } : range;
   const actions = fixedPlaceId && (
     <PlanActions savedPlan={plan} placeId={fixedPlaceId} range={range} result={result} />
   );
@@ -69,7 +70,7 @@ export function PlanResultScreen({ request, place }: { request: PlanRequest; pla
     <Screen {...screenProps} hasBackButton footer={!isLargeText && actions}>
       <ScrollContent isRefreshable>
         <StaleDataNotice query={forecastQuery} />
-        <AlertBanner place={place} />
+        <DateRangeAlertBanner place={place} range={headlineRange} />
         {hasPlanEnded(request, now) && <Notice icon="history" message={t('plans.result.ended')} />}
         <PlanHeadline result={result} />
         <Text testID="plan-sentence" variant="headline">

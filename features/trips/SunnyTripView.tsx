@@ -4,9 +4,9 @@ import { getDefaultTripDate, listTripDates, type TripMode } from '@copriti/core/
 import { type ReactNode, useState } from 'react';
 import { ScrollContent } from '@/components/ScrollContent';
 import { useNow } from '@/contexts/NowContext';
-import { AlertBanner } from '../alerts/AlertBanner';
 import { NoTownState } from '../places/NoTownState';
 import { useSelectedTown, useUserTowns } from '../places/useUserTowns';
+import { DateRangeAlertBanner } from '../plans/DateRangeAlertBanner';
 import { TripControls } from './TripControls';
 import type { TripForm } from './TripForm';
 import { TripSearchResults } from './TripSearchResults';
@@ -28,7 +28,7 @@ export function SunnyTripView(): ReactNode {
   return (
     <ScrollContent isRefreshable>
       <TripControls form={form} />
-      <AlertBanner place={start} />
+      <DateRangeAlertBanner place={start} range={{ fromDate: date, toDate: date }} />
       <TripSearchResults form={form} />
     </ScrollContent>
   );
