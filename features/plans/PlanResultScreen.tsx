@@ -45,14 +45,14 @@ export function PlanResultScreen({ request, place }: { request: PlanRequest; pla
     title: t(`plans.activities.${activityKey}`),
     trailingAction: plan && getDeleteAction(plan),
   };
-  // The key keeps an open chooser mounted when the forecast arrives.
+  // An open chooser stays mounted when the forecast arrives, given this key and the same `isRefreshable`.
   const controls = <PlanControls key="controls" activityKey={activityKey} place={place} range={range} />;
 
   if (!result) {
     const failure = forecastQuery.failure ?? (conditions && 'error');
     return (
       <Screen {...screenProps} hasBackButton>
-        <ScrollContent>
+        <ScrollContent isRefreshable>
           {!failure && <PlanHeadlineSkeleton />}
           {controls}
           {failure && <FailureState failure={failure} onRetry={forecastQuery.refresh} />}
