@@ -18,13 +18,24 @@ import { findTripAlert } from './findTripAlert';
 
 const ICON_SIZE = 36;
 
+function SunnyScore({ score }: { score: number }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.score}>
+      <Text variant="title">{score}</Text>
+      <View style={[styles.track, { backgroundColor: colors.divider }]}>
+        <View style={[styles.bar, { width: `${score}%`, backgroundColor: colors.sun }]} />
+      </View>
+    </View>
+  );
+}
+
 export function DestinationRow({
   destination: { place, day, score, drivingMinutes },
 }: {
   destination: Destination;
 }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { language } = useSettings();
   const { formatSky, formatTemperature } = useFormatters();
   const { formatLevel, formatPhenomenon } = useAlertFormatters();
@@ -38,33 +49,30 @@ export function DestinationRow({
     t('trips.drivingTime', { minutes: drivingMinutes }),
     formatTemperature(day.maxC),
   ].join(' · ');
-  const icon = alert ? (
-    <Icon name="alert-outline" size={ICON_SIZE} color="danger" />
-  ) : (
-    <WeatherIcon weatherCode={day.weatherCodeDom} size={ICON_SIZE} />
-  );
+  const subtitle = alert ? `${formatLevel(alert)} · ${formatPhenomenon(alert)}\n${details}` : details;
+  const scoreText = t('trips.score', { score });
 
   function openForecast(): void {
     const pathname = isPass ? '/site/[placeId]' : '/place/[placeId]/hours';
     router.push({ pathname, params: { placeId: place.id, date: day.date } });
   }
 
+  const rowProps = { testID: 'destination', title: place.name, onPress: openForecast };
+  // With large text, a long name needs the whole width.
+  if (isLargeText) return <ListRow {...rowProps} subtitle={`${subtitle}\n${scoreText}`} />;
   return (
     <ListRow
-      testID="destination"
-      title={place.name}
-      subtitle={alert ? `${formatLevel(alert)} · ${formatPhenomenon(alert)}\n${details}` : details}
-      valueLabel={`${formatSky(day.weatherCodeDom)}, ${t('trips.score', { score })}`}
-      leading={!isLargeText && icon}
-      trailing={
-        <View style={styles.score}>
-          <Text variant="title">{score}</Text>
-          <View style={[styles.track, { backgroundColor: colors.divider }]}>
-            <View style={[styles.bar, { width: `${score}%`, backgroundColor: colors.sun }]} />
-          </View>
-        </View>
+      {...rowProps}
+      subtitle={subtitle}
+      valueLabel={`${formatSky(day.weatherCodeDom)}, ${scoreText}`}
+      leading={
+        alert ? (
+          <Icon name="alert-outline" size={ICON_SIZE} color="danger" />
+        ) : (
+          <WeatherIcon weatherCode={day.weatherCodeDom} size={ICON_SIZE} />
+        )
       }
-      onPress={openForecast}
+      trailing={<SunnyScore score={score} />}
     />
   );
 }

@@ -5,10 +5,30 @@ import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { WeatherIcon } from '@/components/WeatherIcon';
+import { useIsLargeText } from '@/contexts/useFontScale';
 import { useFormatters } from '@/contexts/useFormatters';
+import type { CapitalWeather } from './capitalWeather';
 import type { ItalyWeather } from './useItalyWeather';
 
 const NAME_COLLATOR = new Intl.Collator('it');
+
+function CapitalRow({ capital, onPress }: { capital: CapitalWeather; onPress: () => void }): ReactNode {
+  const { formatSky, formatTemperature } = useFormatters();
+  const isLargeText = useIsLargeText();
+  const { place, weatherCode, isDay, tempC } = capital;
+  const description = `${formatSky(weatherCode)}, ${formatTemperature(tempC)}`;
+
+  if (isLargeText) return <ListRow title={place.name} subtitle={description} onPress={onPress} />;
+  return (
+    <ListRow
+      title={place.name}
+      leading={<WeatherIcon weatherCode={weatherCode} isDay={isDay} />}
+      trailing={<Text variant="title">{formatTemperature(tempC)}</Text>}
+      valueLabel={description}
+      onPress={onPress}
+    />
+  );
+}
 
 interface CapitalListSheetProps {
   weather: ItalyWeather;
@@ -23,7 +43,7 @@ export function CapitalListSheet({
   onClose,
 }: CapitalListSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDayName, formatSky, formatTemperature } = useFormatters();
+  const { formatDayName } = useFormatters();
   const sortedCapitals = [...capitals].sort((left, right) =>
     NAME_COLLATOR.compare(left.place.name, right.place.name),
   );
@@ -34,15 +54,8 @@ export function CapitalListSheet({
   return (
     <Sheet title={title} onClose={onClose}>
       <View>
-        {sortedCapitals.map(({ place, weatherCode, isDay, tempC }) => (
-          <ListRow
-            key={place.id}
-            title={place.name}
-            leading={<WeatherIcon weatherCode={weatherCode} isDay={isDay} />}
-            trailing={<Text variant="title">{formatTemperature(tempC)}</Text>}
-            valueLabel={`${formatSky(weatherCode)}, ${formatTemperature(tempC)}`}
-            onPress={() => onSelect(place.id)}
-          />
+        {sortedCapitals.map((capital) => (
+          <CapitalRow key={capital.place.id} capital={capital} onPress={() => onSelect(capital.place.id)} />
         ))}
       </View>
     </Sheet>

@@ -15,7 +15,7 @@ const TRACK_Y = TRACK_HEIGHT / 2;
 /** Leaves room for the thumb and the last label at the ends of the track. */
 const TRACK_INSET = 14;
 const THUMB_RADIUS = 10;
-const LABEL_WIDTH = 80;
+const LABEL_WIDTH = 76;
 const MAX_LABEL_FONT_SCALE = 1.3;
 const AXIS_HOUR_OFFSETS = [-1, 0, 1, 2];
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
