@@ -4,7 +4,7 @@ import { toEpochMs } from '@copriti/core/time';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { FailureState } from '@/components/FailureState';
 import { ScrollContent } from '@/components/ScrollContent';
@@ -14,7 +14,6 @@ import { StaleDataNotice } from '@/components/StaleDataNotice';
 import { Text } from '@/components/Text';
 import { useNow } from '@/contexts/NowContext';
 import { useSettings } from '@/contexts/useSettings';
-import { SPACING } from '@/theme';
 import { AlertCheckNotice } from '../alerts/AlertCheckNotice';
 import { ForecastFooter } from '../forecast/ForecastFooter';
 import { useSiteSections } from '../mountain/useSiteSections';
@@ -73,7 +72,7 @@ export function SnowView(): ReactNode {
   }
 
   return (
-    <ScrollContent isRefreshable style={styles.content}>
+    <ScrollContent isRefreshable>
       <StaleDataNotice query={oldestQuery} />
       {hasUncheckedAlerts && <AlertCheckNotice status="unchecked" />}
       {queries.every(({ entry, failure }) => entry ?? failure) ? (
@@ -95,7 +94,3 @@ export function SnowView(): ReactNode {
     </ScrollContent>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingTop: SPACING.sm },
-});

@@ -86,11 +86,5 @@ export function TripControls({ form }: { form: TripForm }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: SPACING.sm,
-    rowGap: SPACING.xs,
-    paddingTop: SPACING.sm,
-  },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xs },
 });
