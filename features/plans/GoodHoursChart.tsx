@@ -5,7 +5,7 @@ import {
   type ScoredHour,
   WINDOW_BOUNDS,
 } from '@copriti/core/activities';
-import { getRomeHour } from '@copriti/core/time';
+import { type CalendarDate, getRomeDate, getRomeHour } from '@copriti/core/time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +13,7 @@ import { HourBar, HourBarAxis } from '@/components/HourBar';
 import { Icon } from '@/components/Icon';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Text } from '@/components/Text';
+import { useNow } from '@/contexts/NowContext';
 import { useFontScale } from '@/contexts/useFontScale';
 import { useFormatters } from '@/contexts/useFormatters';
 import { type ColorName, SPACING } from '@/theme';
@@ -44,6 +45,7 @@ export function GoodHoursChart({
   const { t } = useTranslation();
   const { formatDayName } = useFormatters();
   const formatHourRange = useFormatHourRange();
+  const today = getRomeDate(useNow());
   const dayColumnWidth = DAY_COLUMN_WIDTH * useFontScale('body');
   const { startHour, endHour } = WINDOW_BOUNDS[ACTIVITIES[activityKey].window];
   const hoursOfDay = Array.from({ length: endHour - startHour }, (_, index) => (startHour + index) % 24);
@@ -56,9 +58,14 @@ export function GoodHoursChart({
     );
   }
 
+  /** After midnight, the night in progress has yesterday's weekday, which is also that of day 7. */
+  function formatRowName(date: CalendarDate, length: 'short' | 'long'): string {
+    return date < today ? t('common.now') : formatDayName(date, length);
+  }
+
   function describeDay({ date, passingRuns }: ActivityDay): string {
     const ranges = passingRuns.map(formatHourRange).join(', ');
-    return `${formatDayName(date, 'long')}: ${ranges || t('plans.chart.none')}`;
+    return `${formatRowName(date, 'long')}: ${ranges || t('plans.chart.none')}`;
   }
 
   return (
@@ -67,7 +74,7 @@ export function GoodHoursChart({
       {days.map((day) => (
         <View key={day.date} accessible aria-label={describeDay(day)} style={styles.row}>
           <Text isEmphasized={day === bestDay && day.verdict !== 'no'} style={{ width: dayColumnWidth }}>
-            {formatDayName(day.date, 'short')}
+            {formatRowName(day.date, 'short')}
           </Text>
           <View style={styles.bar}>
             <HourBar segmentColors={getSegmentColors(day)} />
