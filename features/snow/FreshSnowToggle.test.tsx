@@ -1,19 +1,21 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeSubscriptionApi } from '@/test/createFakeSubscriptionApi';
 import { createTestDevice } from '@/test/createTestDevice';
-import { launchApp, renderApp } from '@/test/renderApp';
+import { pressButtons } from '@/test/pressButtons';
+import { advanceTime, launchApp, renderApp } from '@/test/renderApp';
 
 async function enableToggle() {
   const server = createFakeSubscriptionApi();
   await renderApp({ initialUrl: '/notifications', pushPermission: 'granted', routes: server.routes });
   fireEvent.press(await screen.findByRole('switch', { name: 'Fresh snow' }));
+  await advanceTime(0);
   return server;
 }
 
 it('subscribes the chosen ski area', async () => {
   const server = await enableToggle();
   fireEvent.changeText(await screen.findByRole('searchbox'), 'campiglio');
-  fireEvent.press(await screen.findByRole('button', { name: /^Madonna di Campiglio/ }));
+  await pressButtons(/^Madonna di Campiglio/);
   await waitFor(() =>
     expect(server.listRecords()).toMatchObject([
       { freshSnow: true, snowPlace: { name: 'Madonna di Campiglio', elevationM: 2050 } },
@@ -23,7 +25,7 @@ it('subscribes the chosen ski area', async () => {
 
 it('turns off again when no ski area is chosen', async () => {
   await enableToggle();
-  fireEvent.press(await screen.findByRole('button', { name: 'Close' }));
+  await pressButtons('Close');
   expect(await screen.findByRole('switch', { name: 'Fresh snow', checked: false })).toBeVisible();
 });
 
