@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SCREEN_PADDING } from '@/theme';
+import { SCREEN_PADDING, SPACING } from '@/theme';
 import { type Choice, ChoiceRow } from './Choices';
 
 interface ViewSwitcherProps {
@@ -24,5 +24,5 @@ export function ViewSwitcher({ views, selectedView }: ViewSwitcherProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SCREEN_PADDING },
+  row: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.sm },
 });

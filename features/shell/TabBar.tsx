@@ -20,6 +20,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { t } = useTranslation();
   const { colors } = useTheme();
 
+  /** A tab keeps its selected view, and drops any other parameter, such as the radar's `placeId`. */
+  function openTab(routeName: string): void {
+    const params = state.routes.find(({ name }) => name === routeName)?.params;
+    navigation.navigate(routeName, params && 'view' in params ? { view: params.view } : undefined);
+  }
+
   return (
     <View
       // VoiceOver announces tabs only inside the role `tabbar`, which Android rejects.
@@ -38,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             role="tab"
             aria-label={t(labelKey)}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(routeName)}
+            onPress={() => openTab(routeName)}
             style={styles.tab}
           >
             <Icon name={icon} size={28} color={color} />

@@ -40,7 +40,7 @@ async function openTrip(options: TestDeviceOptions = {}, getDayOverrides: GetDay
   return { device, handleRequest };
 }
 
-async function pressControl(role: 'button' | 'radio', name: RegExp) {
+async function pressControl(role: 'button' | 'radio' | 'tab', name: RegExp) {
   fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTime(100);
 }
@@ -71,6 +71,14 @@ it('opens the Peak detail of a pass', async () => {
   await chooseBikeRide();
   await pressControl('button', /^Valico di Valcava/);
   expect(await screen.findByLabelText(/^Ridge wind/)).toBeVisible();
+});
+
+it('keeps the search during a visit to another tab', async () => {
+  await openTrip();
+  await chooseBikeRide();
+  await pressControl('tab', /^Today/);
+  await pressControl('tab', /^Plans/);
+  expect(screen.getByRole('button', { name: 'How, Bike ride' })).toBeVisible();
 });
 
 it('offers towns where no pass is within range', async () => {
