@@ -1,3 +1,4 @@
+import { HOUR_MS, toIsoInstant } from '@copriti/core/time';
 import { expect, it } from 'vitest';
 import { readScenario } from '../../dev/scenario';
 import { startTestServer } from '../support/testServer';
@@ -36,4 +37,13 @@ it('rejects 151 points', async () => {
   const { client } = await startTestServer();
   const { body } = await client.post('/forecast/summaries').send({ points: Array(151).fill(BOLOGNA) });
   expect(body).toMatchObject({ status: 400, detail: expect.stringMatching(/^points: /) });
+});
+
+it('answers a repeated request with the refreshed summaries', async () => {
+  const { client, clock } = await startTestServer();
+  const postPoint = () =>
+    client.post('/forecast/summaries').send({ points: [{ lat: 44.5, lon: 11.34, elevationM: 54 }] });
+  await postPoint();
+  clock.advanceTime(6 * HOUR_MS);
+  expect((await postPoint()).body.summaries).toMatchObject([{ fetchedAt: toIsoInstant(clock.getTime()) }]);
 });

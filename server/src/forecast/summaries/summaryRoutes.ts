@@ -1,13 +1,17 @@
 import { type ForecastSummary, MAX_SUMMARY_POINT_COUNT } from '@copriti/core/forecast';
-import compression from 'compression';
 import { json, type IRouter } from 'express';
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { ZodOpenApiPathsObject } from 'zod-openapi';
-import type { CellCache } from '../cache/cellCache';
+import { encodeBody, type EncodedBody, JSON_HEADERS, sendEncodedBody } from '../../http/encodedBody';
 import { parseInput } from '../../http/parseInput';
 import { getClientKey } from '../../http/rateLimit';
 import { describeJson, describeProblem, forecastPointSchema } from '../../http/schemas';
+import type { CellCache } from '../cache/cellCache';
 import { summarySchema } from './summarySchema';
+
+/** The largest body has about 500 kB. */
+const MAX_MEMORY_BODY_COUNT = 50;
 
 const requestSchema = z.object({ points: z.array(forecastPointSchema).min(1).max(MAX_SUMMARY_POINT_COUNT) });
 const responseSchema = z.object({
@@ -34,14 +38,17 @@ export const summaryPaths: ZodOpenApiPathsObject = {
 };
 
 export function addSummaryRoutes(app: IRouter, summaryCache: CellCache<ForecastSummary>): void {
-  app.post('/forecast/summaries', json({ limit: '32kb' }), compression(), async (request, response) => {
+  // Every user's map asks for the same points, so their response is serialised and compressed once.
+  const bodies = new LRUCache<string, EncodedBody, z.output<typeof responseSchema>>({
+    max: MAX_MEMORY_BODY_COUNT,
+    memoMethod: (_key, _staleBody, { context }) => encodeBody(JSON.stringify(context), JSON_HEADERS),
+  });
+
+  app.post('/forecast/summaries', json({ limit: '32kb' }), async (request, response) => {
     const { points } = parseInput(requestSchema, request.body);
-    const summaries = await summaryCache.getValues(points, {
-      kind: 'user',
-      clientKey: getClientKey(request),
-    });
-    response.json({ summaries: summaries.map((summary) => summary ?? null) } satisfies z.output<
-      typeof responseSchema
-    >);
+    const values = await summaryCache.getValues(points, { kind: 'user', clientKey: getClientKey(request) });
+    const summaries = values.map((summary) => summary ?? null);
+    const bodyKey = JSON.stringify([points, summaries.map((summary) => summary?.fetchedAt)]);
+    sendEncodedBody(request, response, bodies.memo(bodyKey, { context: { summaries } }));
   });
 }
