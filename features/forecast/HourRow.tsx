@@ -13,7 +13,14 @@ import { useFormatters } from '@/contexts/useFormatters';
 import { useSettings } from '@/contexts/useSettings';
 import { SPACING } from '@/theme';
 
-export function HourRow({ hour, phrase }: { hour: Hour; phrase: string }): ReactNode {
+interface HourRowProps {
+  hour: Hour;
+  phrase: string;
+  /** The radar shows rain that the models miss, so their probability and amount would contradict the icon. */
+  isRadarOnlyRain?: boolean;
+}
+
+export function HourRow({ hour, phrase, isRadarOnlyRain }: HourRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { language, units } = useSettings();
@@ -33,12 +40,15 @@ export function HourRow({ hour, phrase }: { hour: Hour; phrase: string }): React
     gusts: formatSpeed(hour.gustKmh),
   };
 
+  const radarNote = isRadarOnlyRain ? t('forecast.hourly.onRadar') : null;
+  const precipitation = radarNote ?? t('forecast.hourly.precipitation', values);
+
   const description = (
     <View style={!isLargeText && styles.fill}>
       <Text>{phrase}</Text>
       <View style={[styles.measures, { columnGap: isLargeText ? SPACING.xl : SPACING.sm }]}>
-        <Text variant="caption" color={isDryHour(hour) ? 'textSecondary' : 'rain'}>
-          {values.precipProb}% · {values.amount}
+        <Text variant="caption" color={isDryHour(hour) && !isRadarOnlyRain ? 'textSecondary' : 'rain'}>
+          {radarNote ?? `${values.precipProb}% · ${values.amount}`}
         </Text>
         <Text variant="caption" color="textSecondary">
           {convertSpeed(hour.windKmh, units)}–{values.gusts}
@@ -50,7 +60,7 @@ export function HourRow({ hour, phrase }: { hour: Hour; phrase: string }): React
   return (
     <View
       accessible
-      aria-label={`${t('forecast.hourly.rowLabel', values)}. ${phrase}`}
+      aria-label={`${t('forecast.hourly.rowLabel', { ...values, precipitation })}. ${phrase}`}
       style={[styles.row, { borderColor: colors.divider }]}
     >
       <View style={styles.columns}>

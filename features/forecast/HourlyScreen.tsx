@@ -12,6 +12,8 @@ import { useRefreshControl } from '@/components/useRefreshControl';
 import { useNow } from '@/contexts/NowContext';
 import { useSettings } from '@/contexts/useSettings';
 import { SCREEN_PADDING, SPACING } from '@/theme';
+import { applyRadarSky } from '../nowcast/radarSky';
+import { useRainOutlook } from '../nowcast/useRainOutlook';
 import { getPlaceLabel } from '../places/userPlaces';
 import { DayHeader } from './DayHeader';
 import { ForecastFooter } from './ForecastFooter';
@@ -27,10 +29,13 @@ export function HourlyScreen({ place, date }: { place: Place; date?: CalendarDat
   const refreshControl = useRefreshControl();
   const query = useForecast(place);
   const forecast = query.entry?.data;
-  const items = forecast ? buildHourListItems(forecast, selectListHours(forecast, date, now), settings) : [];
+  const rainOutlook = useRainOutlook(place);
+  const modelHours = forecast ? selectListHours(forecast, date, now) : [];
+  const hours = modelHours.map((hour) => applyRadarSky(hour, rainOutlook, now));
+  const items = forecast ? buildHourListItems(forecast, hours, settings) : [];
 
   function renderItem({ item, index }: ListRenderItemInfo<HourListItem>): ReactElement {
-    if (item.type === 'hour') return <HourRow hour={item.hour} phrase={item.phrase} />;
+    if (item.type === 'hour') return <HourRow {...item} />;
     if (item.type === 'dayHeader') return <DayHeader date={getRomeDate(item.time)} isFirst={index === 0} />;
     return <SunEventRow {...item} />;
   }

@@ -2,6 +2,7 @@ import { type Nowcast, NOWCAST_STEP_COUNT, NOWCAST_STEP_MS } from '@copriti/core
 import { createForecast, getTestTime } from '@copriti/core/testing';
 import { MINUTE_MS, toIsoInstant } from '@copriti/core/time';
 import { act, screen } from '@testing-library/react-native';
+import { pressButtons } from '@/test/pressButtons';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
 /** Today with rain from `startMinute` until `endMinute`, counted from `now`. */
@@ -83,6 +84,20 @@ it.each([
   await renderRain({ startMinute });
   expect(screen.getByLabelText(new RegExp(`^Now 15°, ${expectedSky}`))).toBeVisible();
   expect(screen.getByLabelText(new RegExp(`^08:00, ${expectedSky}`))).toBeVisible();
+});
+
+it('shows radar rain that the models miss in the first row of Hourly', async () => {
+  await renderRain({ startMinute: 0 });
+  await pressButtons('Hour by hour');
+  expect(
+    await screen.findByLabelText(/^08:00, rain, 15°, feels like \d+°, on the radar, wind/),
+  ).toBeVisible();
+});
+
+it('advises an umbrella in Places for radar rain that the models miss', async () => {
+  await renderRain();
+  await pressButtons('My places');
+  expect(await screen.findByTestId('town-row')).toHaveTextContent(/take an umbrella/i);
 });
 
 it('does not link to the radar without radar', async () => {
