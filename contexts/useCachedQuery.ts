@@ -73,6 +73,11 @@ export function useCachedQuery<Data>(
   return mergeQueries(storedQuery, remoteQuery);
 }
 
+/** Whether the SQLite entry of `resource` is still being read. */
+export function useIsReadingCache<Data>(resource: CachedResource<Data>): boolean {
+  return useQuery(getStoredOptions(useServices(), resource)).isPending;
+}
+
 /** `useCachedQuery` for each of `resources`, in the same order. */
 export function useCachedQueries<Data>(resources: readonly CachedResource<Data>[]): CachedQuery<Data>[] {
   const services = useServices();

@@ -6,13 +6,16 @@ import { ScrollContent } from '@/components/ScrollContent';
 import { StaleDataNotice } from '@/components/StaleDataNotice';
 import { Text } from '@/components/Text';
 import { useNow } from '@/contexts/NowContext';
+import { useIsReadingCache } from '@/contexts/useCachedQuery';
 import { useSettings } from '@/contexts/useSettings';
 import { AlertBanner } from '../alerts/AlertBanner';
+import { getAlertsResource } from '../alerts/alertsResource';
 import { useAlerts } from '../alerts/useAlerts';
 import { ForecastFooter } from '../forecast/ForecastFooter';
 import { useForecast } from '../forecast/useForecast';
 import { useOpenRadar } from '../map/useOpenRadar';
 import { NowcastSection } from '../nowcast/NowcastSection';
+import { getNowcastResource } from '../nowcast/nowcastResource';
 import { useRainOutlook } from '../nowcast/useRainOutlook';
 import { SuggestionRow } from '../plans/SuggestionRow';
 import { AdviceCards } from './AdviceCards';
@@ -31,6 +34,11 @@ export function TodayContent({ place }: { place: Place }): ReactNode {
   const forecastQuery = useForecast(place);
   const alerts = useAlerts(place);
   const rainOutlook = useRainOutlook(place);
+  const isReadingAlerts = useIsReadingCache(getAlertsResource(place));
+  const isReadingNowcast = useIsReadingCache(getNowcastResource(place));
+
+  // A cached alert or nowcast that arrived after the forecast would shift the content and replace the sentence.
+  if (isReadingAlerts || isReadingNowcast) return null;
 
   const forecast = forecastQuery.entry?.data;
   const today = forecast && buildTodayWeather({ placeId: place.id, forecast, alerts, now }, rainOutlook);

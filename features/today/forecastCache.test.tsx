@@ -45,6 +45,27 @@ it('shows the cache without waiting for the network', async () => {
   expect(await screen.findByLabelText(/^Now 8°/)).toBeVisible();
 });
 
+it.each(['alerts', 'nowcast'])(
+  'shows the cache only once the %s entry has been read too',
+  async (keyPrefix) => {
+    const readDelayMs = 500;
+    const device = await createDeviceWithCache(getTestTime('08:00'));
+    const { database } = device.services;
+    const { getFirstAsync } = database;
+    jest.spyOn(database, 'getFirstAsync').mockImplementation(async (sql, parameters) => {
+      if (String(parameters[0]).startsWith(keyPrefix))
+        await new Promise((resolve) => setTimeout(resolve, readDelayMs));
+      return getFirstAsync(sql, parameters);
+    });
+    await launchApp(device);
+    await screen.findByRole('heading', { name: 'Bologna' });
+
+    await advanceTime(readDelayMs / 2);
+    expect(screen.queryByTestId('advice-sentence')).toBeNull();
+    expect(await screen.findByTestId('advice-sentence')).toBeVisible();
+  },
+);
+
 it('shows the cache with its age when the server fails', async () => {
   const device = await createDeviceWithCache(getTestTime('08:00'));
   delete device.network.routes['GET /forecast'];
