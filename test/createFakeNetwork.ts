@@ -15,6 +15,7 @@ export function createFakeNetwork(initialRoutes: RouteHandlers = {}) {
     ...initialRoutes,
   };
   const listeners = new Set<(isOnline: boolean) => void>();
+  const requests: Request[] = [];
   let isOnline = true;
 
   const connectivity: Connectivity = {
@@ -27,6 +28,7 @@ export function createFakeNetwork(initialRoutes: RouteHandlers = {}) {
 
   const api = createApiClient(TEST_API_URL, async (request) => {
     if (!isOnline) throw new TypeError('Network request failed');
+    requests.push(request.clone());
     const result = await routes[`${request.method} ${new URL(request.url).pathname}`]?.(request);
     if (result === undefined) return new Response(null, { status: 503 });
     return result instanceof Response ? result : new Response(JSON.stringify(result));
@@ -37,5 +39,5 @@ export function createFakeNetwork(initialRoutes: RouteHandlers = {}) {
     listeners.forEach((listener) => listener(value));
   }
 
-  return { api, connectivity, routes, setOnline };
+  return { api, connectivity, requests, routes, setOnline };
 }
