@@ -11,6 +11,7 @@ import { z } from 'zod/v3';
 import { getResponseData } from '@/services/api/apiClient';
 import type { CachedResource } from '@/services/cache/responseCache';
 import { instantSchema } from '@/services/timeSchemas';
+import { getPlaceCacheKey } from '../places/placeCacheKey';
 
 const ALERTS_STALE_TIME_MS = 5 * MINUTE_MS;
 
@@ -38,7 +39,7 @@ const reportSchema = z.object({
 export function getAlertsResource(place: Place): CachedResource<AlertReport> {
   const query = getAlertLocation(place);
   return {
-    cacheKey: `alerts:${query.lat}:${query.lon}:${query.municipality ?? ''}`,
+    cacheKey: `alerts:${getPlaceCacheKey(place)}`,
     schema: reportSchema,
     staleTimeMs: ALERTS_STALE_TIME_MS,
     fetchData: (api) => getResponseData(api.GET('/alerts', { params: { query } })),

@@ -1,10 +1,11 @@
 import type { Forecast } from '@copriti/core/forecast';
-import { type ForecastPoint, roundPosition } from '@copriti/core/places';
+import { type Place, roundPosition } from '@copriti/core/places';
 import { MINUTE_MS } from '@copriti/core/time';
 import { z } from 'zod/v3';
 import { getResponseData } from '@/services/api/apiClient';
 import type { CachedResource } from '@/services/cache/responseCache';
 import { calendarDateSchema, instantSchema } from '@/services/timeSchemas';
+import { getPlaceCacheKey } from '../places/placeCacheKey';
 
 const FORECAST_STALE_TIME_MS = 15 * MINUTE_MS;
 
@@ -44,10 +45,10 @@ const forecastSchema = z.object({
   days: z.array(daySchema),
 });
 
-export function getForecastResource(point: ForecastPoint): CachedResource<Forecast> {
-  const query = { ...roundPosition(point), elevationM: point.elevationM };
+export function getForecastResource(place: Place): CachedResource<Forecast> {
+  const query = { ...roundPosition(place), elevationM: place.elevationM };
   return {
-    cacheKey: `forecast:${query.lat}:${query.lon}:${query.elevationM}`,
+    cacheKey: `forecast:${getPlaceCacheKey(place)}`,
     schema: forecastSchema,
     staleTimeMs: FORECAST_STALE_TIME_MS,
     fetchData: (api) => getResponseData(api.GET('/forecast', { params: { query } })),

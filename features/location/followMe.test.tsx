@@ -1,3 +1,4 @@
+import { createAlert, createAlertReport } from '@copriti/core/testing';
 import { MINUTE_MS } from '@copriti/core/time';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -45,6 +46,21 @@ describe('the current place', () => {
     services.locator.position = LECCE;
     await advanceTime(5 * MINUTE_MS);
     expect(await findHeading('Lecce')).toBeVisible();
+  });
+
+  it('keeps the cached forecast and alerts after an offline move within the town', async () => {
+    const { network, services } = await renderFollowing({
+      routes: { 'GET /alerts': () => createAlertReport([createAlert()]) },
+    });
+    await findHeading('Modena');
+    await advanceTime(MINUTE_MS);
+    act(() => network.setOnline(false));
+    services.locator.position = { ...MODENA, lat: 44.66 };
+    await advanceTime(5 * MINUTE_MS);
+
+    expect(services.settingsStore.getSettings().currentPlace).toMatchObject({ lat: 44.66 });
+    expect(screen.getByTestId('advice-sentence')).toBeVisible();
+    expect(screen.getByTestId('alert-banner')).toBeVisible();
   });
 
   it('moves on return to the foreground', async () => {
