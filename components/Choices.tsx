@@ -13,6 +13,9 @@ interface ChoicesProps<Value> {
   choices: readonly Choice<Value>[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
+}
+
+interface ChoiceRowProps<Value> extends ChoicesProps<Value> {
   variant?: TextVariant;
 }
 
@@ -22,7 +25,7 @@ function ChoiceButtons<Value>({
   onSelect,
   variant,
   style,
-}: ChoicesProps<Value> & { style?: ViewStyle }): ReactNode {
+}: ChoiceRowProps<Value> & { style?: ViewStyle }): ReactNode {
   return choices.map(({ value, label }) => (
     <TextButton
       key={label}
@@ -51,7 +54,7 @@ export function ChoiceList<Value>(props: ChoicesProps<Value>): ReactNode {
  * Exclusive choices on one line, which scrolls to the screen's edges. Place it inside the screen padding.
  * With large text they wrap instead, since the selected one could be out of view.
  */
-export function ChoiceRow<Value>(props: ChoicesProps<Value>): ReactNode {
+export function ChoiceRow<Value>(props: ChoiceRowProps<Value>): ReactNode {
   const buttons = <ChoiceButtons {...props} style={styles.rowButton} />;
   if (useIsLargeText()) {
     return (

@@ -1,6 +1,5 @@
 export { CLOTHING_LEVELS, type ClothingLevel, getClothingLevel } from './clothing';
 export * from './daySentences';
-export type { DryWindow } from './dryWindow';
 export * from './getAdvice';
 export * from './hourPhrases';
 export { isDryHour, isUmbrellaHour, isWetHour } from './rainHours';
