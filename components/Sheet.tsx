@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useNavigation } from 'expo-router';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,11 +20,15 @@ export function Sheet({ title, onClose, isFullHeight, children }: SheetProps): R
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   const panelStyle = {
     marginTop: insets.top + SPACING.xl,
     backgroundColor: colors.background,
     borderColor: colors.divider,
   };
+
+  // A tab stays mounted, so its sheet would cover the screen that a tapped notification opens.
+  useEffect(() => navigation.addListener('blur', () => onClose()), [navigation, onClose]);
 
   return (
     <Modal

@@ -67,7 +67,9 @@ export function AlertBanner({ place }: { place: Place }): ReactNode {
         <AlertButton
           alert={alert}
           otherCount={alerts.length - 1}
-          onPress={() => router.push({ pathname: '/place/[placeId]/alerts', params: { placeId: place.id } })}
+          onPress={() =>
+            router.navigate({ pathname: '/place/[placeId]/alerts', params: { placeId: place.id } })
+          }
         />
       )}
       <AlertCheckNotice status={status} />

@@ -35,7 +35,7 @@ function WeekList({ place, forecast }: { place: Place; forecast: Forecast }): Re
           day={day}
           days={days}
           sentence={sentences[index] ?? ''}
-          onPress={() => router.push(`/place/${place.id}/hours?date=${day.date}`)}
+          onPress={() => router.navigate(`/place/${place.id}/hours?date=${day.date}`)}
         >
           <SuggestionLink placeId={place.id} suggestion={suggestions.find(({ date }) => date === day.date)} />
         </WeekRow>

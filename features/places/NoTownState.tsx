@@ -21,7 +21,7 @@ export function NoTownState(): ReactNode {
         title={t(`${keyPrefix}.title`)}
         message={t(`${keyPrefix}.message`)}
         expression={status === 'unavailable' ? 'worried' : 'happy'}
-        action={{ label: t('places.search.placeholder'), onPress: () => router.push('/search') }}
+        action={{ label: t('places.search.placeholder'), onPress: () => router.navigate('/search') }}
       />
     </ScrollContent>
   );

@@ -18,7 +18,7 @@ export function SettingsLink({ href, icon, title }: SettingsLinkProps): ReactNod
       title={title}
       leading={<Icon name={icon} style={styles.icon} />}
       trailing={<Icon name="chevron-right" color="textSecondary" />}
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
     />
   );
 }

@@ -50,7 +50,7 @@ function HourColumn({ hour, isCurrent, onPress }: HourColumnProps): ReactNode {
 export function HoursSection({ placeId, hours }: { placeId: string; hours: readonly Hour[] }): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const openHourly = (): void => router.push(`/place/${placeId}/hours`);
+  const openHourly = (): void => router.navigate(`/place/${placeId}/hours`);
   return (
     <View style={styles.section}>
       <SectionLabel label={t('forecast.hourly.title')} onPress={openHourly} />

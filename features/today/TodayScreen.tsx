@@ -19,12 +19,12 @@ export function TodayScreen(): ReactNode {
       leadingAction={{
         icon: 'format-list-bulleted',
         label: t('places.title'),
-        onPress: () => router.push('/places'),
+        onPress: () => router.navigate('/places'),
       }}
       trailingAction={{
         icon: 'magnify',
         label: t('places.search.title'),
-        onPress: () => router.push('/search'),
+        onPress: () => router.navigate('/search'),
       }}
     >
       {town ? <TodayContent key={town.id} place={town} /> : <NoTownState />}

@@ -17,11 +17,14 @@ export function WeekSection({ placeId, forecast }: { placeId: string; forecast: 
   const days = getUpcomingDays(forecast, useNow());
   return (
     <View>
-      <SectionLabel label={t('forecast.week.title')} onPress={() => router.push(`/place/${placeId}/week`)} />
+      <SectionLabel
+        label={t('forecast.week.title')}
+        onPress={() => router.navigate(`/place/${placeId}/week`)}
+      />
       {days.map((day) => (
         <Touchable
           key={day.date}
-          onPress={() => router.push(`/place/${placeId}/hours?date=${day.date}`)}
+          onPress={() => router.navigate(`/place/${placeId}/hours?date=${day.date}`)}
           aria-label={describeDay(day)}
           style={[styles.row, { borderColor: colors.divider }]}
         >

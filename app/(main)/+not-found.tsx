@@ -1,6 +1,6 @@
-import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
+import { TabRedirect } from '@/components/TabRedirect';
 
 export default function NotFoundRoute(): ReactNode {
-  return <Redirect href="/" />;
+  return <TabRedirect href="/" />;
 }
