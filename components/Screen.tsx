@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { type PropsWithChildren, type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,14 +26,18 @@ export function Screen({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const router = useRouter();
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
 
-  const backAction: IconButtonProps = {
-    icon: 'chevron-left',
-    label: t('common.back'),
-    onPress: () => (router.canGoBack() ? router.back() : router.replace('/')),
-  };
+  function goBack(): void {
+    // The second tap of a double tap would close the screen beneath.
+    if (!navigation.isFocused()) return;
+    if (navigation.canGoBack()) navigation.goBack();
+    else router.replace('/');
+  }
+
+  const backAction: IconButtonProps = { icon: 'chevron-left', label: t('common.back'), onPress: goBack };
   const safeAreaStyle = { paddingTop: insets.top, paddingBottom: isAboveTabBar ? 0 : insets.bottom };
 
   return (

@@ -3,6 +3,7 @@ import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import type { TestDevice } from '@/test/createTestDevice';
+import { pressButtonTwice } from '@/test/pressButtons';
 import { advanceTime, launchApp, renderApp } from '@/test/renderApp';
 
 // jest-expo's mock of the native module returns no id.
@@ -52,6 +53,14 @@ function findRow(status: string) {
 }
 
 describe('form', () => {
+  it('posts one message for a double tap on Send', async () => {
+    const { handleRequest } = await openForm();
+    await typeText('Message', MESSAGE);
+    await pressButtonTwice('Send');
+    await advanceTime(100);
+    expect(handleRequest).toHaveBeenCalledTimes(1);
+  });
+
   it('posts only the type, the trimmed message and the email', async () => {
     const { handleRequest } = await openForm();
     await pressButton('What is it about, An idea');

@@ -1,5 +1,5 @@
 import { getMessageError, isEmailValid } from '@copriti/core/feedback';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -11,7 +11,7 @@ import { useIsLargeText } from '@/contexts/useFontScale';
 import { SPACING } from '@/theme';
 import { FeedbackFields } from './FeedbackFields';
 import { FeedbackList } from './FeedbackList';
-import { useFeedbackDraft } from './useFeedbackDraft';
+import { type FeedbackDraft, useFeedbackDraft } from './useFeedbackDraft';
 import { useSubmitFeedback } from './useFeedbackQueue';
 
 export function FeedbackScreen(): ReactNode {
@@ -20,14 +20,22 @@ export function FeedbackScreen(): ReactNode {
   const [isSubmitRejected, setIsSubmitRejected] = useState(false);
   const isLargeText = useIsLargeText();
   const submission = useSubmitFeedback();
+  // A second tap can arrive before `submission.isPending` has disabled the button.
+  const submittedDraftRef = useRef<FeedbackDraft | null>(null);
 
   function submitDraft(): void {
-    if (!draft) return;
+    if (!draft || draft === submittedDraftRef.current) return;
     // Uncovers an error, or the message's status in the list.
     Keyboard.dismiss();
     const isValid = getMessageError(draft.message) === null && isEmailValid(draft.email);
     setIsSubmitRejected(!isValid);
-    if (isValid) submission.mutate(draft, { onSuccess: () => setDraft({ ...draft, message: '' }) });
+    if (!isValid) return;
+
+    submittedDraftRef.current = draft;
+    submission.mutate(draft, {
+      onSuccess: () => setDraft({ ...draft, message: '' }),
+      onError: () => (submittedDraftRef.current = null),
+    });
   }
 
   return (

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@copriti/core/time';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { PLACE_IDS } from '@/test/placeIds';
-import { pressButtons } from '@/test/pressButtons';
+import { pressButtons, pressButtonTwice } from '@/test/pressButtons';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
 const LUGANO = { lat: 46.004, lon: 8.951 };
@@ -14,13 +14,17 @@ async function expectOnlyTabs(heading: string) {
 
 it.each(['The week', 'Hour by hour'])('opens one screen for a double tap on "%s"', async (name) => {
   await renderApp();
-  const button = await screen.findByRole('button', { name });
-  await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+  await pressButtonTwice(name);
   await pressButtons('Back');
   await expectOnlyTabs('Bologna');
+});
+
+it('closes one screen for a double tap on Back', async () => {
+  await renderApp();
+  await pressButtons('The week', /^Friday/);
+  await pressButtonTwice('Back');
+  expect(router.canDismiss()).toBe(true);
+  expect(await screen.findAllByTestId('week-row')).toHaveLength(7);
 });
 
 it.each([
