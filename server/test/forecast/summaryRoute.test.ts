@@ -41,8 +41,7 @@ it('rejects 151 points', async () => {
 
 it('answers a repeated request with the refreshed summaries', async () => {
   const { client, clock } = await startTestServer();
-  const postPoint = () =>
-    client.post('/forecast/summaries').send({ points: [{ lat: 44.5, lon: 11.34, elevationM: 54 }] });
+  const postPoint = () => client.post('/forecast/summaries').send({ points: [BOLOGNA] });
   await postPoint();
   clock.advanceTime(6 * HOUR_MS);
   expect((await postPoint()).body.summaries).toMatchObject([{ fetchedAt: toIsoInstant(clock.getTime()) }]);
