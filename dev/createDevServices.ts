@@ -7,6 +7,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { createBrowserAdapters } from './browser/createBrowserAdapters';
+import { waitForDatabaseFiles } from './browser/waitForDatabaseFiles';
 import { getDevOptions } from './devOptions';
 import { joinScenario } from './joinScenario';
 import { createFakePushGateway } from './push/createFakePushGateway';
@@ -27,6 +28,7 @@ async function createAdapters(): Promise<DeviceAdapters> {
 
 export async function createDevServices(homeWidget: HomeWidget): Promise<Services> {
   const { apiUrl = getDevServerUrl(), pushPermission, seed } = getDevOptions();
+  if (Platform.OS === 'web') await waitForDatabaseFiles();
   const storage = await openDeviceStorage();
   const clock = await joinScenario(apiUrl, storage.database);
   if (seed) await seedStorage(storage, seed, clock.getTime());
