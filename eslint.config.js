@@ -74,6 +74,7 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         ...APIS_MISSING_IN_HERMES.map((api) => ({ ...api, message: HERMES_MESSAGE })),
+        { object: 'router', property: 'push', message: 'Use router.navigate: a double tap pushes twice.' },
       ],
     },
   },

@@ -10,7 +10,7 @@ export async function pressButtons(...names: (string | RegExp)[]) {
 }
 
 /** Both presses arrive before the next render, as they do when the JavaScript thread is busy. */
-export async function pressButtonTwice(name: string) {
+export async function pressButtonTwice(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
   await act(async () => {
     fireEvent.press(button);

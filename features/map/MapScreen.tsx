@@ -41,7 +41,7 @@ export function MapScreen({ view, placeId }: MapScreenProps): ReactNode {
 
   function openPlace(id: string): void {
     setIsListOpen(false);
-    router.push(`/place/${id}`);
+    router.navigate(`/place/${id}`);
   }
 
   function handleMarkerPress(id: string): void {

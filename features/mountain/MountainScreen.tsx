@@ -29,7 +29,7 @@ export function MountainScreen({ view }: { view: (typeof VIEWS)[number] }): Reac
       {view === 'sites' ? <SitesView /> : <SnowView />}
       {isChooserOpen && (
         <SkiAreaChooser
-          onSelect={(skiArea) => router.push(`/ski-area/${skiArea.id}`)}
+          onSelect={(skiArea) => router.navigate(`/ski-area/${skiArea.id}`)}
           onClose={() => setIsChooserOpen(false)}
         />
       )}

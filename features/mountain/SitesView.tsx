@@ -30,7 +30,7 @@ export function SitesView(): ReactNode {
       <SiteList
         query={query}
         kinds={filter === 'all' ? OUTING_KINDS : [filter]}
-        onSelect={(site) => router.push(`/site/${site.id}`)}
+        onSelect={(site) => router.navigate(`/site/${site.id}`)}
       />
     </ScrollContent>
   );

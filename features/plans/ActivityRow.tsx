@@ -54,7 +54,7 @@ export function ActivityRow({ activityKey, placeId, date, conditions }: Activity
       leading={<ActivityIcon activityKey={activityKey} />}
       trailing={verdict && <VerdictLabel verdict={verdict} isInRow />}
       valueLabel={verdict && t(`plans.verdicts.${verdict}`)}
-      onPress={() => router.push(getPlanRoute({ activityKey, placeId, fromDate: date, toDate: date }))}
+      onPress={() => router.navigate(getPlanRoute({ activityKey, placeId, fromDate: date, toDate: date }))}
     />
   );
 }

@@ -27,7 +27,7 @@ export function PlansScreen({ view }: { view: (typeof VIEWS)[number] }): ReactNo
       trailingAction={{
         icon: hasActivePlan ? 'bell-badge-outline' : 'bell-outline',
         label: t('plans.saved.title'),
-        onPress: () => router.push('/saved-plans'),
+        onPress: () => router.navigate('/saved-plans'),
       }}
     >
       <ViewSwitcher

@@ -67,7 +67,7 @@ export function SavedPlanRow({ plan }: { plan: Plan }): ReactNode {
           }
           trailing={isActive && <VerdictLabel verdict={plan.verdict} isInRow />}
           valueLabel={isActive ? t(`plans.verdicts.${plan.verdict}`) : undefined}
-          onPress={() => router.push(getPlanRoute(plan))}
+          onPress={() => router.navigate(getPlanRoute(plan))}
         />
       </View>
       <View style={[styles.action, { borderColor: colors.divider }]}>

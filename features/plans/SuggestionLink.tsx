@@ -25,7 +25,7 @@ export function SuggestionLink({ placeId, suggestion }: SuggestionLinkProps): Re
   return (
     <Touchable
       aria-label={t('plans.suggestion.worthDoing', { activity })}
-      onPress={() => router.push(getSuggestionRoute(suggestion, placeId))}
+      onPress={() => router.navigate(getSuggestionRoute(suggestion, placeId))}
       style={styles.link}
     >
       <ActivityIcon activityKey={suggestion.activityKey} size={18} />

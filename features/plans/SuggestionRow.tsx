@@ -35,7 +35,7 @@ export function SuggestionRow({ place, date, conditions }: SuggestionRowProps): 
   return (
     <Touchable
       aria-label={`${label}: ${text}`}
-      onPress={() => router.push(getSuggestionRoute(suggestion, place.id))}
+      onPress={() => router.navigate(getSuggestionRoute(suggestion, place.id))}
       style={styles.row}
     >
       <ActivityIcon activityKey={activityKey} />

@@ -45,7 +45,7 @@ export function useReminders(plans: readonly Plan[] | undefined): void {
     () =>
       reminderScheduler.onTap(async (planId) => {
         const plan = (await listPlans(database)).find(({ id }) => id === planId);
-        router.push(plan ? getPlanRoute(plan) : '/saved-plans');
+        router.navigate(plan ? getPlanRoute(plan) : '/saved-plans');
       }),
     [database, reminderScheduler, router],
   );

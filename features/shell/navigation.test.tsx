@@ -12,12 +12,15 @@ async function expectOnlyTabs(heading: string) {
   expect(router.canDismiss()).toBe(false);
 }
 
-it.each(['The week', 'Hour by hour'])('opens one screen for a double tap on "%s"', async (name) => {
-  await renderApp();
-  await pressButtonTwice(name);
-  await pressButtons('Back');
-  await expectOnlyTabs('Bologna');
-});
+it.each(['The week', 'Hour by hour', /suggest/])(
+  'opens one screen for a double tap on "%s"',
+  async (name) => {
+    await renderApp();
+    await pressButtonTwice(name);
+    await pressButtons('Back');
+    await expectOnlyTabs('Bologna');
+  },
+);
 
 it('closes one screen for a double tap on Back', async () => {
   await renderApp();

@@ -41,7 +41,7 @@ export function SkiAreaRow({ skiArea, query: { failure }, report }: SnowResult):
       aria-label={[skiArea.name, distance, ...amountLabels, report?.bestDay && t('snow.bestDay'), note]
         .filter(Boolean)
         .join(', ')}
-      onPress={() => router.push(`/ski-area/${skiArea.id}`)}
+      onPress={() => router.navigate(`/ski-area/${skiArea.id}`)}
       style={[styles.row, { borderColor: colors.divider }]}
     >
       <View style={styles.header}>

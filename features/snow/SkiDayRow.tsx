@@ -39,7 +39,7 @@ export function SkiDayRow({ placeId, skiDay, isBest }: SkiDayRowProps): ReactNod
       aria-label={[bestLabel, dayName, reason, formatSky(day.weatherCodeDom), temperatures, snowfall]
         .filter(Boolean)
         .join(', ')}
-      onPress={() => router.push(`/place/${placeId}/hours?date=${day.date}`)}
+      onPress={() => router.navigate(`/place/${placeId}/hours?date=${day.date}`)}
       style={[styles.row, isBest && { backgroundColor: colors.text }]}
     >
       <WeatherIcon weatherCode={day.weatherCodeDom} color={invertedColor} />

@@ -54,7 +54,7 @@ export function DestinationRow({
 
   function openForecast(): void {
     const pathname = isPass ? '/site/[placeId]' : '/place/[placeId]/hours';
-    router.push({ pathname, params: { placeId: place.id, date: day.date } });
+    router.navigate({ pathname, params: { placeId: place.id, date: day.date } });
   }
 
   const rowProps = { testID: 'destination', title: place.name, onPress: openForecast };
