@@ -9,7 +9,7 @@ export interface RadarFrame extends Omit<ApiSchemas['RadarFrame'], 'time'> {
   time: EpochMs;
 }
 
-export interface RadarFrames extends Omit<ApiSchemas['RadarFrames'], 'frames'> {
+interface RadarFrames extends Omit<ApiSchemas['RadarFrames'], 'frames'> {
   frames: RadarFrame[];
 }
 
