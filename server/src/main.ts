@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { promisify } from 'node:util';
 import { SECOND_MS, systemClock } from '@copriti/core/time';
 import pTimeout from 'p-timeout';
@@ -9,6 +8,7 @@ import { parseConfig } from './config';
 import { createApplication } from './createApplication';
 import { createLogger } from './createLogger';
 import { createDatabase } from './database/createDatabase';
+import { createHttpServer } from './http/createHttpServer';
 
 /** Below the 10 seconds after which Docker kills a container. */
 const SHUTDOWN_TIMEOUT_MS = 8 * SECOND_MS;
@@ -32,7 +32,7 @@ const application = createApplication({
     }),
 });
 
-const server = createServer(application.app).listen(config.PORT, config.LISTEN_HOST);
+const server = createHttpServer(application.app).listen(config.PORT, config.LISTEN_HOST);
 
 async function closeServer(): Promise<void> {
   await Promise.all([promisify(server.close.bind(server))(), application.close()]);
