@@ -3,7 +3,8 @@ import { getRomeDate, systemClock } from '@copriti/core/time';
 import sharp from 'sharp';
 import supertest from 'supertest';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
-import { dropDevDatabase, getDevDatabaseUrl } from '../dev/devDatabase';
+import { dropDevDatabase, getDevDatabaseUrl, openDevDatabase } from '../dev/devDatabase';
+import { listenOnLoopback } from '../dev/listenOnLoopback';
 import { prepareProductionBuild, type ServerProcess, startServerProcess } from '../dev/productionServer';
 import { scenarioSchema } from '../dev/scenario';
 import { type StandIns, startStandIns } from '../dev/standIns/startStandIns';
@@ -83,4 +84,34 @@ it('exits with code 0 on SIGTERM while a download stalls', { timeout: 45_000 }, 
   const environment = { ...stalledStandIns.environment, DATABASE_URL, PUSH_RELAY_URL: '', SMTP_URL: '' };
   const { stopProcess } = await startServerProcess(environment);
   expect(await stopProcess()).toBe(0);
+});
+
+it('delivers once a push whose server was killed while sending it', async () => {
+  const databaseUrl = getDevDatabaseUrl(`test_killed_${process.pid}`);
+  const database = await openDevDatabase(databaseUrl);
+  const upstreams = await startScenarioStandIns({ alerts: { bulletin: [TOMORROW_STORM] } });
+  const environment = { ...upstreams.environment, DATABASE_URL: databaseUrl };
+  const killingRelay = await listenOnLoopback(() => killedServer.child.kill('SIGKILL'));
+  const killedServer: ServerProcess = await startServerProcess({
+    ...environment,
+    PUSH_RELAY_URL: killingRelay.url,
+  });
+  onTestFinished(async () => {
+    await killedServer.stopProcess();
+    killingRelay.close();
+    upstreams.close();
+    await database.destroy();
+    await dropDevDatabase(databaseUrl);
+  });
+
+  await supertest(killedServer.url)
+    .put('/subscription')
+    .send(createSubscription({ alerts: true }));
+  await expect.poll(() => killedServer.child.signalCode, POLL_OPTIONS).toBe('SIGKILL');
+  // Ends the lease without waiting a minute for it.
+  await database.updateTable('pushOutbox').set({ nextAttemptAt: new Date() }).execute();
+  const { stopProcess } = await startServerProcess(environment);
+  onTestFinished(async () => void (await stopProcess()));
+
+  await expect.poll(upstreams.listPushes, POLL_OPTIONS).toHaveLength(1);
 });
