@@ -12,7 +12,11 @@ const SUMMARIES_STALE_TIME_MS = HOUR_MS;
 const summaryHourSchema = hourSchema.pick({ time: true, tempC: true, weatherCode: true, isDay: true });
 const summaryDaySchema = daySchema
   .omit({ sunrise: true, sunset: true, spread: true, modelCount: true })
-  .extend({ daytimeCloudPct: z.number(), daytimeMinC: z.number() });
+  .extend({
+    daytimeCloudPct: z.number(),
+    daytimeMinC: z.number(),
+    previousDaySnowfallCm: z.number().nullable(),
+  });
 const summariesSchema = z.array(
   z
     .object({

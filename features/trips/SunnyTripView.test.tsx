@@ -18,6 +18,7 @@ function createSummary(dayOverrides: Partial<SummaryDay>[]) {
     ...createDay({ date }),
     daytimeCloudPct: 10,
     daytimeMinC: 12,
+    previousDaySnowfallCm: 0,
     ...dayOverrides[dayIndex],
   }));
   return { fetchedAt: toIsoInstant(fetchedAt), hours: [], days };

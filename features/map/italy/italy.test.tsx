@@ -22,6 +22,7 @@ const SUMMARY = {
       ...day,
       daytimeCloudPct: 50,
       daytimeMinC: 10,
+      previousDaySnowfallCm: 0,
     }),
   ),
 };

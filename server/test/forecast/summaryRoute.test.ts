@@ -46,3 +46,10 @@ it('answers a repeated request with the refreshed summaries', async () => {
   clock.advanceTime(6 * HOUR_MS);
   expect((await postPoint()).body.summaries).toMatchObject([{ fetchedAt: toIsoInstant(clock.getTime()) }]);
 });
+
+it("gives today yesterday's snowfall", async () => {
+  const yesterday = { minC: -5, maxC: -1, periods: [{ from: 10, to: 20, precipMm: 1 }] };
+  const { client } = await startTestServer({ scenario: { forecast: { yesterday } } });
+  const { body } = await client.post('/forecast/summaries').send({ points: [BOLOGNA] });
+  expect(body.summaries[0].days[0]).toMatchObject({ snowfallSumCm: 0, previousDaySnowfallCm: 7 });
+});

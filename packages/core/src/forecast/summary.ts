@@ -9,6 +9,8 @@ export type SummaryHour = Pick<Hour, 'time' | 'tempC' | 'weatherCode' | 'isDay'>
 export interface SummaryDay extends Omit<Day, 'sunrise' | 'sunset' | 'spread' | 'modelCount'> {
   daytimeCloudPct: number;
   daytimeMinC: number;
+  /** `null` when unknown. */
+  previousDaySnowfallCm: number | null;
 }
 
 /** A light forecast from fewer models, for screens that compare many places. */

@@ -1,6 +1,6 @@
 import { isSnowCode, type SummaryDay } from '../forecast';
 import { type Coordinates, getDistanceKm } from '../places';
-import { addDays, type CalendarDate } from '../time';
+import type { CalendarDate } from '../time';
 import type { Destination, TripCandidate } from './types';
 
 const AVERAGE_SPEED_KMH = 60;
@@ -33,15 +33,14 @@ export function findCandidateDay({ days }: TripCandidate, date: CalendarDate): S
   return days.find((day) => day.date === date);
 }
 
-function hasSnow(day: SummaryDay | undefined): boolean {
-  return day !== undefined && (day.snowfallSumCm > 0 || isSnowCode(day.weatherCodeDom));
+/** A summary has no snow depth, so the previous day's snowfall, or not knowing it, stands for snow on the road. */
+function hasSnow(day: SummaryDay): boolean {
+  return day.snowfallSumCm > 0 || isSnowCode(day.weatherCodeDom) || day.previousDaySnowfallCm !== 0;
 }
 
-/** A summary has no snow depth, so the previous day's snowfall stands for snow on the road. */
 export function isPassRideable(pass: TripCandidate, date: CalendarDate): boolean {
   const day = findCandidateDay(pass, date);
-  const previousDay = findCandidateDay(pass, addDays(date, -1));
-  return day !== undefined && day.daytimeMinC >= PASS_MIN_DAYTIME_C && !hasSnow(day) && !hasSnow(previousDay);
+  return day !== undefined && day.daytimeMinC >= PASS_MIN_DAYTIME_C && !hasSnow(day);
 }
 
 /** The sunny candidates within range, by descending score and then by driving time. */

@@ -27,6 +27,7 @@ function createCandidate(distanceKm: number, ...dayOverrides: Partial<SummaryDay
       ...createDay({ date }),
       daytimeCloudPct: 10,
       daytimeMinC: 12,
+      previousDaySnowfallCm: 0,
       ...(dayOverrides[dayIndex] ?? dayOverrides.at(-1)),
     })),
   };
@@ -91,24 +92,21 @@ describe('destinations', () => {
 });
 
 describe('pass rides', () => {
-  it.each([{ daytimeMinC: 2.9 }, { snowfallSumCm: 0.1 }, { weatherCodeDom: 71 }])(
-    'rejects a sunny pass with %j',
-    (day) => {
-      const advice = getAdvice([createCandidate(50, day)], { mode: 'motorbike' });
-      expect(advice).toMatchObject({ kind: 'noTrip', headline: { sentenceKey: 'unsafePasses' } });
-    },
-  );
+  it.each([
+    { daytimeMinC: 2.9 },
+    { snowfallSumCm: 0.1 },
+    { weatherCodeDom: 71 },
+    { previousDaySnowfallCm: 0.1 },
+    { previousDaySnowfallCm: null },
+  ])('rejects a sunny pass with %j', (day) => {
+    const advice = getAdvice([createCandidate(50, day)], { mode: 'motorbike' });
+    expect(advice).toMatchObject({ kind: 'noTrip', headline: { sentenceKey: 'unsafePasses' } });
+  });
 
   it('accepts a daytime minimum of 3 °C after a frosty night', () => {
     expect(listNames([createCandidate(50, { daytimeMinC: 3, minC: -1 })], { mode: 'motorbike' })).toEqual([
       '50 km',
     ]);
-  });
-
-  it('rejects a pass on the day after snowfall', () => {
-    expect(
-      listNames([createCandidate(50, { snowfallSumCm: 20 }, {})], { mode: 'motorbike', dayIndex: 1 }),
-    ).toEqual([]);
   });
 
   it('does not apply the temperature limit by car', () => {

@@ -1,6 +1,6 @@
 import type { ForecastSummary } from '@copriti/core/forecast';
 import type { Coordinates } from '@copriti/core/places';
-import { type EpochMs, floorInstant, getRomeDate, HOUR_MS, toIsoInstant } from '@copriti/core/time';
+import { addDays, type EpochMs, floorInstant, getRomeDate, HOUR_MS, toIsoInstant } from '@copriti/core/time';
 import { blendSkyHours } from '../blend/blendHours';
 import { getDaytimeCloudPct, splitIntoDays, summarizeDay } from '../blend/summarizeDay';
 import type { ModelHour } from '../modelHours';
@@ -14,16 +14,20 @@ export function blendSummary(
 ): ForecastSummary {
   const skyHours = blendSkyHours(modelHours, coordinates);
   const firstHourTime = toIsoInstant(floorInstant(fetchedAt, HOUR_MS));
+  const today = getRomeDate(fetchedAt);
+  const daysFromYesterday = splitIntoDays(skyHours, addDays(today, -1)).map(summarizeDay);
   return {
     fetchedAt: toIsoInstant(fetchedAt),
     hours: skyHours
       .filter((hour) => hour.time >= firstHourTime)
       .slice(0, SUMMARY_HOUR_COUNT)
       .map(({ time, tempC, weatherCode, isDay }) => ({ time, tempC, weatherCode, isDay })),
-    days: splitIntoDays(skyHours, getRomeDate(fetchedAt)).map((day) => ({
+    days: splitIntoDays(skyHours, today).map((day) => ({
       ...summarizeDay(day),
       daytimeCloudPct: getDaytimeCloudPct(day.hours),
       daytimeMinC: Math.min(...day.hours.filter((hour) => hour.isDay).map((hour) => hour.tempC)),
+      previousDaySnowfallCm:
+        daysFromYesterday.find(({ date }) => addDays(date, 1) === day.date)?.snowfallSumCm ?? null,
     })),
   };
 }

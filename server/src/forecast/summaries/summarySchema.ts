@@ -5,7 +5,11 @@ import { daySchema, hourSchema } from '../forecastSchema';
 const summaryHourSchema = hourSchema.pick({ time: true, tempC: true, weatherCode: true, isDay: true });
 const summaryDaySchema = daySchema
   .omit({ sunrise: true, sunset: true, spread: true, modelCount: true })
-  .extend({ daytimeCloudPct: z.int(), daytimeMinC: z.number() });
+  .extend({
+    daytimeCloudPct: z.int(),
+    daytimeMinC: z.number(),
+    previousDaySnowfallCm: z.number().nullable(),
+  });
 
 export const summarySchema = z
   .object({
