@@ -41,7 +41,10 @@ module.exports = defineConfig([
         {
           alphabetize: { order: 'asc' },
           groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
-          pathGroups: [{ pattern: '@copriti/**', group: 'external' }],
+          pathGroups: [
+            { pattern: '@copriti/**', group: 'external' },
+            { pattern: '@/**', group: 'internal' },
+          ],
           pathGroupsExcludedImportTypes: [],
         },
       ],

@@ -1,11 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 import type { Services } from '@/services/Services';
 import { createApiClient } from '@/services/api/apiClient';
 import type { DeviceAdapters } from '@/services/createDeviceAdapters';
 import { openDeviceStorage } from '@/services/openDeviceStorage';
 import type { HomeWidget } from '@/services/widget/HomeWidget';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import Constants from 'expo-constants';
-import { Platform } from 'react-native';
 import { createBrowserAdapters } from './browser/createBrowserAdapters';
 import { waitForDatabaseFiles } from './browser/waitForDatabaseFiles';
 import { getDevOptions } from './devOptions';

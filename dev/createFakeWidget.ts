@@ -1,5 +1,5 @@
-import type { HomeWidget } from '@/services/widget/HomeWidget';
 import type { WidgetEntry } from '@copriti/core/widget';
+import type { HomeWidget } from '@/services/widget/HomeWidget';
 
 interface FakeWidget extends HomeWidget {
   /** The first entry of each publication, oldest first. */

@@ -1,5 +1,5 @@
-import { deviceWidget } from '@/features/widget/deviceWidget';
 import { Platform } from 'react-native';
+import { deviceWidget } from '@/features/widget/deviceWidget';
 import { registerApp } from '../registerApp';
 import { createDevServices } from './createDevServices';
 import { createFakeWidget } from './createFakeWidget';

@@ -1,7 +1,7 @@
-import { REQUEST_TIMEOUT_MS } from '@/services/api/apiClient';
-import type { SqlDatabase } from '@/services/database/SqlDatabase';
 import { type Clock, systemClock } from '@copriti/core/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { REQUEST_TIMEOUT_MS } from '@/services/api/apiClient';
+import type { SqlDatabase } from '@/services/database/SqlDatabase';
 
 const RUN_ID_KEY = 'dev.runId';
 const CLOCK_OFFSET_KEY = 'dev.clockOffsetMs';

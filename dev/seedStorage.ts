@@ -1,6 +1,6 @@
+import type { EpochMs } from '@copriti/core/time';
 import { insertSavedPlace } from '@/features/places/savedPlaceRepository';
 import type { DeviceStorage } from '@/services/openDeviceStorage';
-import type { EpochMs } from '@copriti/core/time';
 import type { DevOptions } from './devOptions';
 
 /** Leaves `storage` as onboarding would. Does nothing on later launches. */

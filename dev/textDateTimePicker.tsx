@@ -1,7 +1,7 @@
+import type { ReactNode } from 'react';
 import { TextField } from '@/components/TextField';
 import type { DateTimePicker, DateTimePickerProps } from '@/services/pickers/DateTimePicker';
 import { calendarDateSchema, clockTimeSchema } from '@/services/timeSchemas';
-import type { ReactNode } from 'react';
 
 const VALUE_SCHEMAS = { date: calendarDateSchema, time: clockTimeSchema };
 

@@ -1,7 +1,7 @@
-import type { PageViewProps } from '@/services/webView/PageView';
 import { useQuery } from '@tanstack/react-query';
 import { Asset } from 'expo-asset';
 import { type ReactNode, useEffect, useImperativeHandle, useRef } from 'react';
+import type { PageViewProps } from '@/services/webView/PageView';
 
 const BRIDGE_SCRIPT = `<script>ReactNativeWebView = { postMessage: (data) => parent.postMessage(data, '*') }</script>`;
 

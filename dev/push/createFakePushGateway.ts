@@ -1,3 +1,4 @@
+import type { PushData } from '@copriti/core/notifications';
 import type { ApiClient } from '@/services/api/apiClient';
 import type {
   PushGateway,
@@ -7,7 +8,6 @@ import type {
 } from '@/services/push/PushGateway';
 import { createSubscriptionWriter } from '@/services/push/subscriptionWriter';
 import type { KeyValueStorage } from '@/services/settings/settingsStore';
-import type { PushData } from '@copriti/core/notifications';
 import { createFakeTaps, type FakeTaps } from '../createFakeTaps';
 
 export const FAKE_PUSH_TOKEN = 'fake-push-token';

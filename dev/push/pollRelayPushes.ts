@@ -1,6 +1,6 @@
+import { SECOND_MS } from '@copriti/core/time';
 import { REQUEST_TIMEOUT_MS } from '@/services/api/apiClient';
 import type { ReceivedPush } from '@/services/push/PushGateway';
-import { SECOND_MS } from '@copriti/core/time';
 
 const POLL_INTERVAL_MS = 2 * SECOND_MS;
 
