@@ -29,6 +29,10 @@ it('suggests the beach on the coast in July', () => {
   expect(listSuggestions({ place: RIMINI, firstDate: '2027-07-05', weather: WARM })).toContain('beach');
 });
 
+it('suggests no run on a day with snowfall', () => {
+  expect(listSuggestions({ lateWeather: { weatherCode: 73, precipProb: 80 } })).not.toContain('running');
+});
+
 it('suggests no beach inland', () => {
   expect(listSuggestions({ firstDate: '2027-07-05', weather: WARM })).not.toContain('beach');
 });

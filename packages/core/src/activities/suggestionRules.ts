@@ -1,5 +1,5 @@
 import { isDryHour } from '../advice';
-import { type Hour, isHazardousHour, isHeatHour } from '../forecast';
+import { type Hour, isHazardousHour, isHeatHour, isSnowCode } from '../forecast';
 import type { Place } from '../places';
 import { type CalendarDate, getWeekdayIndex } from '../time';
 import type { ActivityKey } from './activities';
@@ -59,6 +59,10 @@ export function isSettledDay(wakingHours: readonly Hour[]): boolean {
   return wakingHours.every((hour) => isDryHour(hour) && !isHazardousHour(hour));
 }
 
+function isUnfitForExertion(hour: Hour): boolean {
+  return isHeatHour(hour) || isHazardousHour(hour) || isSnowCode(hour.weatherCode);
+}
+
 /** Looks at the whole day, so that a suggestion does not contradict the grandmother's sentence about it. */
 export function isSuggestible(
   activityKey: ActivityKey,
@@ -70,6 +74,6 @@ export function isSuggestible(
   if (months && !months.includes(new Date(date).getUTCMonth() + 1)) return false;
   if (outing === 'weekend' && !isWeekend(date)) return false;
   if (!isBrief && !isSettledDay(wakingHours)) return false;
-  if (isStrenuous && wakingHours.some((hour) => isHeatHour(hour) || isHazardousHour(hour))) return false;
+  if (isStrenuous && wakingHours.some(isUnfitForExertion)) return false;
   return fitsPlace?.(place) ?? true;
 }
