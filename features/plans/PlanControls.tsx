@@ -5,7 +5,7 @@ import { useRouter } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DatePicker } from '@/components/DatePicker';
+import { DateTimeDialog } from '@/components/DateTimeDialog';
 import { FieldButton } from '@/components/FieldButton';
 import { useNow } from '@/contexts/NowContext';
 import { SPACING } from '@/theme';
@@ -60,11 +60,13 @@ export function PlanControls({ activityKey, place, range }: PlanControlsProps): 
           <TownChooser title={t('plans.fields.place.title')} onSelect={setPlace} onClose={closeField} />
         ))}
       {openField !== null && openField !== 'place' && (
-        <DatePicker
+        <DateTimeDialog
+          key={openField}
+          mode="date"
           title={t(`plans.fields.${openField}.title`)}
-          date={range[openField]}
-          minDate={limits.fromDate}
-          maxDate={limits.toDate}
+          initialValue={range[openField]}
+          minValue={limits.fromDate}
+          maxValue={limits.toDate}
           onConfirm={(date) => setDate(openField, date)}
           onClose={closeField}
         />
