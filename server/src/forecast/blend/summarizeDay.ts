@@ -18,9 +18,9 @@ interface DayHours {
 }
 
 /** One day more than is served, so that data fetched before midnight still has 7 days after it. */
-export function splitIntoDays(hours: readonly SkyHour[], today: CalendarDate): DayHours[] {
+export function splitIntoDays(hours: readonly SkyHour[], today: CalendarDate, firstDate = today): DayHours[] {
   const hoursByDate = groupBy(hours, (hour) => getRomeDate(hour.time));
-  return listDates(today, addDays(today, FORECAST_DAY_COUNT))
+  return listDates(firstDate, addDays(today, FORECAST_DAY_COUNT))
     .map((date) => ({ date, hours: hoursByDate.get(date) ?? [] }))
     .filter((day) => day.hours.length >= MIN_HOURS_PER_DAY);
 }

@@ -15,19 +15,23 @@ export function blendSummary(
   const skyHours = blendSkyHours(modelHours, coordinates);
   const firstHourTime = toIsoInstant(floorInstant(fetchedAt, HOUR_MS));
   const today = getRomeDate(fetchedAt);
-  const daysFromYesterday = splitIntoDays(skyHours, addDays(today, -1)).map(summarizeDay);
+  const daysFromYesterday = splitIntoDays(skyHours, today, addDays(today, -1)).map((day) => ({
+    ...summarizeDay(day),
+    daytimeCloudPct: getDaytimeCloudPct(day.hours),
+    daytimeMinC: Math.min(...day.hours.filter((hour) => hour.isDay).map((hour) => hour.tempC)),
+  }));
   return {
     fetchedAt: toIsoInstant(fetchedAt),
     hours: skyHours
       .filter((hour) => hour.time >= firstHourTime)
       .slice(0, SUMMARY_HOUR_COUNT)
       .map(({ time, tempC, weatherCode, isDay }) => ({ time, tempC, weatherCode, isDay })),
-    days: splitIntoDays(skyHours, today).map((day) => ({
-      ...summarizeDay(day),
-      daytimeCloudPct: getDaytimeCloudPct(day.hours),
-      daytimeMinC: Math.min(...day.hours.filter((hour) => hour.isDay).map((hour) => hour.tempC)),
-      previousDaySnowfallCm:
-        daysFromYesterday.find(({ date }) => addDays(date, 1) === day.date)?.snowfallSumCm ?? null,
-    })),
+    days: daysFromYesterday
+      .filter((day) => day.date >= today)
+      .map((day) => ({
+        ...day,
+        previousDaySnowfallCm:
+          daysFromYesterday.find(({ date }) => addDays(date, 1) === day.date)?.snowfallSumCm ?? null,
+      })),
   };
 }
