@@ -1,3 +1,4 @@
+import type { Hour } from '@copriti/core/forecast';
 import type { ForecastPoint } from '@copriti/core/places';
 import { type ForecastScenario, getScenarioDay } from './forecastScenario';
 import { getPlaceVariation, NO_VARIATION } from './placeVariation';
@@ -6,17 +7,7 @@ const COLDEST_HOUR = 5;
 const WARMEST_HOUR = 14;
 
 /** The values that the blend should arrive at for one hour. */
-export interface ScenarioWeather {
-  tempC: number;
-  feelsC: number;
-  precipMm: number;
-  precipProb: number;
-  cloudPct: number;
-  windKmh: number;
-  gustKmh: number;
-  windDirDeg: number;
-  weatherCode: number;
-  snowDepthM: number | null;
+export interface ScenarioWeather extends Omit<Hour, 'time' | 'snowfallCm' | 'isDay'> {
   spread: number;
 }
 
